@@ -1,0 +1,1 @@
+"""Development commands and stand-ins. The server imports nothing from here."""

@@ -1,0 +1,1 @@
+"""Email change and account deletion."""

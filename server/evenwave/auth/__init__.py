@@ -1,0 +1,1 @@
+"""Sign-in codes, passwords and sessions."""

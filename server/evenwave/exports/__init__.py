@@ -1,0 +1,1 @@
+"""Downloadable archives of an account."""

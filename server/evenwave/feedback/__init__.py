@@ -1,0 +1,1 @@
+"""Feedback sent from the app."""
