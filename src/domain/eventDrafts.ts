@@ -1,0 +1,24 @@
+import type { DiaryEvent, Draft } from './records';
+
+type RequiredEventFields = Pick<DiaryEvent, 'id' | 'startedAt' | 'timezone'>;
+
+/** A single seizure with no details, unless `fields` says otherwise. */
+export const createEventDraft = (
+  fields: RequiredEventFields & Partial<Draft<DiaryEvent>>,
+): Draft<DiaryEvent> => ({
+  kind: 'seizure',
+  durationSec: null,
+  seizureType: null,
+  seizureCount: 1,
+  deviceSwipe: false,
+  emergencyMedId: null,
+  emergencyDose: null,
+  triggers: [],
+  sideEffects: [],
+  notes: '',
+  isDuringSleep: null,
+  hasInjury: null,
+  source: 'phone',
+  deviceLabel: null,
+  ...fields,
+});
