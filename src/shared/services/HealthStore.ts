@@ -16,6 +16,7 @@ export type SleepInterval = { startTime: number; endTime: number };
 
 export type HealthStore = {
   requestAccess(): Promise<HealthAccess>;
+  /** Replaces the earlier sample of the same event. */
   writeSeizure(sample: SeizureSample): Promise<SeizureWriteResult>;
   deleteSeizure(sampleId: string): Promise<void>;
   readSleep(startTime: number, endTime: number): Promise<SleepInterval[]>;

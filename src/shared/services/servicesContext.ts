@@ -1,0 +1,8 @@
+import type { PlatformComponents } from './PlatformComponents';
+import type { Services } from './Services';
+import { createRequiredContext } from '../lib/createRequiredContext';
+
+export const [ServicesProvider, useServices] = createRequiredContext<Services>('services');
+
+export const [PlatformComponentsProvider, usePlatformComponents] =
+  createRequiredContext<PlatformComponents>('platformComponents');

@@ -1,0 +1,48 @@
+import { createStore, type Store } from '../lib/createStore';
+import type { SecretStore } from '../services/SecretStore';
+
+export type Session = {
+  userId: string;
+  email: string;
+  /** Null after a 401. The diary and its reminders stay until the user signs in again. */
+  token: string | null;
+  /** True from the server's confirmation until the local data is erased. */
+  isAccountDeleted: boolean;
+};
+
+export type SessionStore = Pick<Store<Session | null>, 'getValue' | 'subscribe'> & {
+  /** Null signs out. */
+  saveSession(session: Session | null): Promise<void>;
+};
+
+const SECRET_NAME = 'session';
+const storeCache = new WeakMap<SecretStore, Promise<SessionStore>>();
+
+const loadSessionStore = async (secretStore: SecretStore): Promise<SessionStore> => {
+  const storedSession = await secretStore.getSecret(SECRET_NAME);
+  const { getValue, setValue, subscribe } = createStore<Session | null>(
+    storedSession === null ? null : JSON.parse(storedSession),
+  );
+  return {
+    getValue,
+    subscribe,
+    saveSession: async session => {
+      await (session
+        ? secretStore.setSecret(SECRET_NAME, JSON.stringify(session))
+        : secretStore.deleteSecret(SECRET_NAME));
+      setValue(session);
+    },
+  };
+};
+
+/** Screens and background handlers share the one store that this function caches. */
+export const openSessionStore = (secretStore: SecretStore): Promise<SessionStore> => {
+  const store =
+    storeCache.get(secretStore) ??
+    loadSessionStore(secretStore).catch(error => {
+      storeCache.delete(secretStore);
+      throw error;
+    });
+  storeCache.set(secretStore, store);
+  return store;
+};

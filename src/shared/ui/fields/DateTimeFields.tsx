@@ -1,0 +1,140 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { LocalDate, TimeOfDay } from '../../../domain/records';
+import { getLocalDate, getTimeOfDay, resolveWallClock } from '../../../domain/timezones';
+import { formatRelativeDate, formatTimeOfDay } from '../../localization/formatDates';
+import { usePlatformComponents } from '../../services/servicesContext';
+import { useToday } from '../../services/useNow';
+import { IconButton } from '../IconButton';
+import { WrapRow } from '../WrapRow';
+import { Field, type FieldProps } from './Field';
+import { PickerButton } from './PickerButton';
+
+type PickerProps = {
+  mode: 'date' | 'time';
+  label: string;
+  value: string | null;
+  placeholder?: string;
+  hasError: boolean;
+  onChange: (value: string) => void;
+};
+
+const Picker = ({ mode, label, value, placeholder, hasError, onChange }: PickerProps) => {
+  const { t } = useTranslation();
+  const { DateTimePicker } = usePlatformComponents();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const formatValue = (text: string): string =>
+    mode === 'date' ? formatRelativeDate(text, today) : formatTimeOfDay(text);
+
+  return (
+    <View style={styles.picker}>
+      <PickerButton
+        label={label}
+        text={value === null ? (placeholder ?? t('fields.chooseDate')) : formatValue(value)}
+        icon={mode === 'date' ? 'calendar-days' : 'clock'}
+        isPlaceholder={value === null}
+        hasError={hasError}
+        onPress={() => setIsOpen(true)}
+      />
+      <DateTimePicker
+        isVisible={isOpen}
+        mode={mode}
+        value={value ?? today}
+        onCancel={() => setIsOpen(false)}
+        onConfirm={newValue => {
+          setIsOpen(false);
+          onChange(newValue);
+        }}
+      />
+    </View>
+  );
+};
+
+type DateFieldProps = FieldProps & {
+  value: LocalDate | null;
+  onChange: (date: LocalDate) => void;
+  placeholder?: string;
+  /** Makes the date optional. */
+  onClear?: () => void;
+};
+
+export const DateField = ({ value, onChange, placeholder, onClear, ...field }: DateFieldProps) => {
+  const { t } = useTranslation();
+  return (
+    <Field {...field}>
+      <View style={styles.clearableRow}>
+        <Picker
+          mode="date"
+          label={field.label}
+          value={value}
+          placeholder={placeholder}
+          hasError={Boolean(field.error)}
+          onChange={onChange}
+        />
+        {onClear && value !== null && (
+          <IconButton
+            variant="muted"
+            icon="x"
+            accessibilityLabel={t('fields.clear', { label: field.label })}
+            onPress={onClear}
+          />
+        )}
+      </View>
+    </Field>
+  );
+};
+
+type TimeFieldProps = FieldProps & { value: TimeOfDay; onChange: (time: TimeOfDay) => void };
+
+export const TimeField = ({ value, onChange, ...field }: TimeFieldProps) => (
+  <Field {...field}>
+    <Picker
+      mode="time"
+      label={field.label}
+      value={value}
+      hasError={Boolean(field.error)}
+      onChange={onChange}
+    />
+  </Field>
+);
+
+type DateTimeFieldProps = FieldProps & {
+  /** Milliseconds since the epoch. */
+  value: number;
+  timezone: string;
+  onChange: (time: number) => void;
+};
+
+export const DateTimeField = ({ value, timezone, onChange, ...field }: DateTimeFieldProps) => {
+  const { t } = useTranslation();
+  const date = getLocalDate(value, timezone);
+  const timeOfDay = getTimeOfDay(value, timezone);
+  return (
+    <Field {...field}>
+      <WrapRow>
+        <Picker
+          mode="date"
+          label={t('fields.date', { label: field.label })}
+          value={date}
+          hasError={Boolean(field.error)}
+          onChange={newDate => onChange(resolveWallClock(newDate, timeOfDay, timezone))}
+        />
+        <Picker
+          mode="time"
+          label={t('fields.time', { label: field.label })}
+          value={timeOfDay}
+          hasError={Boolean(field.error)}
+          onChange={newTime => onChange(resolveWallClock(date, newTime, timezone))}
+        />
+      </WrapRow>
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({
+  picker: { flexGrow: 1, flexShrink: 1 },
+  clearableRow: { flexDirection: 'row', alignItems: 'center' },
+});

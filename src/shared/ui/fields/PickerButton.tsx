@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import type { IconName } from '../icons';
+import { Touchable } from '../Touchable';
+import { useFieldBoxStyle } from './Field';
+
+type PickerButtonProps = {
+  label: string;
+  text: string;
+  icon: IconName;
+  isPlaceholder?: boolean;
+  hasError: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** A field's pill that shows its value and opens a picker. */
+export const PickerButton = ({
+  label,
+  text,
+  icon,
+  isPlaceholder = false,
+  hasError,
+  onPress,
+  style,
+}: PickerButtonProps) => {
+  const { t } = useTranslation();
+  const boxStyle = useFieldBoxStyle(hasError);
+  return (
+    <Touchable
+      aria-label={t('fields.valueLabel', { label, value: text })}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
+      style={[boxStyle, style]}
+    >
+      <Icon name={icon} size={18} />
+      <AppText color={isPlaceholder ? 'textSecondary' : 'text'} style={styles.text}>
+        {text}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  text: { fontSize: 16 },
+});
