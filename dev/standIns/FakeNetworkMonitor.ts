@@ -1,0 +1,13 @@
+import { createPersistedStore, type StandInStorage } from './createPersistedStore';
+import type { NetworkMonitor } from '../../src/shared/services/NetworkMonitor';
+
+export type FakeNetworkMonitor = NetworkMonitor & { setOnline(isOnline: boolean): void };
+
+export const createFakeNetworkMonitor = (storage?: StandInStorage): FakeNetworkMonitor => {
+  const isOnline = createPersistedStore(storage, 'isOnline', true);
+  return {
+    isOnline: isOnline.getValue,
+    onChange: isOnline.subscribe,
+    setOnline: isOnline.setValue,
+  };
+};

@@ -1,0 +1,38 @@
+import type { StandInStorage } from './createPersistedStore';
+import { createFakeClock, type SystemClock } from './FakeClock';
+import { createFakeDeviceBridge } from './FakeDeviceBridge';
+import { createFakeDeviceInfo } from './FakeDeviceInfo';
+import { createFakeLinks } from './FakeLinks';
+import { createFakeNetworkMonitor } from './FakeNetworkMonitor';
+import { createFakeNotifier } from './FakeNotifier';
+import { createFakeShareSheet } from './FakeShareSheet';
+import { createInMemoryFileStore } from './InMemoryFileStore';
+import { createInMemorySecretStore } from './InMemorySecretStore';
+import type { RegionSettings } from '../../src/shared/services/DeviceInfo';
+import type { LiveUpdates } from '../../src/shared/services/LiveUpdates';
+import { createFakeHealthStore } from '../../test/FakeHealthStore';
+
+const SILENT_LIVE_UPDATES: LiveUpdates = { connect: () => () => undefined };
+
+/** The phone's hardware and system services, for the preview and the tests. */
+export const createStandIns = (
+  systemClock: SystemClock,
+  storage?: StandInStorage,
+  regionSettings?: RegionSettings,
+) => {
+  const clock = createFakeClock(systemClock, storage);
+  const fileStore = createInMemoryFileStore();
+  return {
+    clock,
+    fileStore,
+    deviceBridge: createFakeDeviceBridge(storage),
+    deviceInfo: createFakeDeviceInfo(regionSettings),
+    healthStore: createFakeHealthStore(),
+    links: createFakeLinks(),
+    liveUpdates: SILENT_LIVE_UPDATES,
+    networkMonitor: createFakeNetworkMonitor(storage),
+    notifier: createFakeNotifier(clock, storage),
+    secretStore: createInMemorySecretStore(storage),
+    shareSheet: createFakeShareSheet(fileStore),
+  };
+};

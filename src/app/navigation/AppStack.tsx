@@ -1,0 +1,59 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { PROFILE_SCREENS } from './profileScreens';
+import { Tabs } from './Tabs';
+import { useStackOptions } from './useStackOptions';
+import { ReminderSettingsScreen } from '../../screens/doses/ReminderSettingsScreen';
+import { ScheduledDoseScreen } from '../../screens/doses/ScheduledDoseScreen';
+import { UnscheduledDoseScreen } from '../../screens/doses/UnscheduledDoseScreen';
+import { ActionPlanScreen } from '../../screens/events/ActionPlanScreen';
+import { LogEventScreen } from '../../screens/events/LogEventScreen';
+import { SeizureTimerScreen } from '../../screens/events/SeizureTimerScreen';
+import { CheckInScreen } from '../../screens/history/CheckInScreen';
+import { HistoryScreen } from '../../screens/history/HistoryScreen';
+import { ImportScreen } from '../../screens/importing/ImportScreen';
+import { ArticleScreen } from '../../screens/learn/ArticleScreen';
+import { WebPageScreen } from '../../screens/learn/WebPageScreen';
+import { ArchivedMedicationsScreen } from '../../screens/medications/ArchivedMedicationsScreen';
+import { DoseHistoryScreen } from '../../screens/medications/DoseHistoryScreen';
+import { DoseStepsScreen } from '../../screens/medications/DoseStepsScreen';
+import { MedicationEditScreen } from '../../screens/medications/MedicationEditScreen';
+import { ReportPreviewScreen } from '../../screens/report/ReportPreviewScreen';
+import { ShareReportScreen } from '../../screens/report/ShareReportScreen';
+import { SyncStatusScreen } from '../../screens/sync/SyncStatusScreen';
+import type { ProfileParamList } from '../../shared/navigation/profileRoutes';
+import type { AppParamList } from '../../shared/navigation/routes';
+
+const Stack = createNativeStackNavigator<AppParamList>();
+
+export const AppStack = () => {
+  const options = useStackOptions();
+  return (
+    <Stack.Navigator screenOptions={options.pushed}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="ActionPlan" component={ActionPlanScreen} />
+      <Stack.Screen name="MedicationEdit" component={MedicationEditScreen} />
+      <Stack.Screen name="ArchivedMedications" component={ArchivedMedicationsScreen} />
+      <Stack.Screen name="DoseSteps" component={DoseStepsScreen} />
+      <Stack.Screen name="DoseHistory" component={DoseHistoryScreen} />
+      <Stack.Screen name="ScheduledDose" component={ScheduledDoseScreen} />
+      <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="ShareReport" component={ShareReportScreen} />
+      <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
+      <Stack.Screen name="Article" component={ArticleScreen} />
+      <Stack.Screen name="WebPage" component={WebPageScreen} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      {Object.entries(PROFILE_SCREENS).map(([name, component]) => (
+        <Stack.Screen key={name} name={name as keyof ProfileParamList} component={component} />
+      ))}
+      <Stack.Group screenOptions={options.modal}>
+        <Stack.Screen name="LogEvent" component={LogEventScreen} />
+        <Stack.Screen name="SeizureTimer" component={SeizureTimerScreen} />
+        <Stack.Screen name="CheckIn" component={CheckInScreen} />
+        <Stack.Screen name="UnscheduledDose" component={UnscheduledDoseScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+};

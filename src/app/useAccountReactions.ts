@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+
+import { startReminders } from '../features/reminders/startReminders';
+import { useDatabase } from '../shared/database/databaseHooks';
+import { useServices } from '../shared/services/servicesContext';
+
+/** Starts the work that follows changes to the diary. It goes on after a 401. */
+export const useAccountReactions = (): void => {
+  const services = useServices();
+  const database = useDatabase();
+
+  useEffect(() => startReminders(services, database), [services, database]);
+};
