@@ -1,5 +1,6 @@
 """gunicorn settings of the API process. `GUNICORN_CMD_ARGS` overrides them."""
 
+import gc
 import os
 
 from evenwave.logs import build_logging_config
@@ -14,3 +15,8 @@ keepalive = 75
 graceful_timeout = 20
 control_socket_disable = True
 logconfig_dict = build_logging_config()
+
+
+def post_worker_init(_worker: object) -> None:
+    # Full garbage collections otherwise traverse every imported module, for 100 ms or more.
+    gc.freeze()

@@ -11,6 +11,7 @@ from evenwave import limits
 
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
+UUID_PATTERN = re.compile("[0-9a-fA-F]{8}(?:-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}")
 TIME_ZONE_NAMES = frozenset(files("tzdata").joinpath("zones").read_text().split())
 YEAR_MESSAGE = f"Use a year from {limits.MIN_YEAR} to {limits.MAX_YEAR}."
 
@@ -79,6 +80,18 @@ class EmailAddress(Text):
 
 def normalize_email(address: str) -> str:
     return address.strip().lower()
+
+
+class RecordId(fields.String):
+    """A hyphenated UUID, loaded as a lower-case string, which is far cheaper than a `UUID`."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(metadata={"format": "uuid"}, **kwargs)
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
+        if not isinstance(value, str) or not UUID_PATTERN.fullmatch(value):
+            raise ValidationError("This is not a valid id.")
+        return value.lower()
 
 
 class TimeZone(fields.String):

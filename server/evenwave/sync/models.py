@@ -7,11 +7,20 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index
+from sqlalchemy import BigInteger, Index, text
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from evenwave.auth.models import UserOwned
 from evenwave.database import Base
+
+
+# True of every row. Only a query that states it can use a revision index, so the planner cannot
+# prefer one to the primary key for a lookup by id, which would scan all the user's rows.
+REVISION_INDEX_PREDICATE = text("revision > 0")
+
+
+def create_revision_index(*leading_columns: str) -> Index:
+    return Index(None, *leading_columns, "revision", postgresql_where=REVISION_INDEX_PREDICATE)
 
 
 class Versioned(UserOwned):
@@ -27,14 +36,14 @@ class SyncedRecord(Versioned, Base):
     @declared_attr.directive
     @classmethod
     def __table_args__(cls) -> tuple[Any, ...]:
-        return (Index(None, "user_id", "revision"),)
+        return (create_revision_index("user_id"),)
 
 
 class Tombstone(Versioned, Base):
     """All that remains of a deleted record."""
 
     __tablename__ = "tombstones"
-    __table_args__ = (Index(None, "user_id", "table_name", "revision"),)
+    __table_args__ = (create_revision_index("user_id", "table_name"),)
 
     table_name: Mapped[str] = mapped_column(primary_key=True)
 

@@ -16,15 +16,17 @@ from evenwave.sync.writes import allocate_revisions, write_records
 
 
 def create_profile(user: User) -> None:
+    user_id = str(user.id)
     now = format_instant(get_current_time())
     profile = PROFILES.input_schema.load(
-        {"id": user.id, "displayName": "", "timezone": "UTC", "createdAt": now, "updatedAt": now}
+        {"id": user_id, "displayName": "", "timezone": "UTC", "createdAt": now, "updatedAt": now}
     )
     write_records(PROFILES, user, [profile], stored_ids=())
 
 
 def read_profile(user_id: UUID) -> orjson.Fragment:
-    return orjson.Fragment(read_versions(PROFILES, user_id, [user_id])[user_id].json)
+    (version,) = read_versions(PROFILES, user_id, [str(user_id)]).values()
+    return orjson.Fragment(version.json)
 
 
 def advance_profile_revision(user: User) -> None:

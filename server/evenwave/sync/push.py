@@ -10,10 +10,11 @@ from evenwave.auth.sessions import lock_user
 from evenwave.database import db
 from evenwave.errors import flatten_errors
 from evenwave.live.publisher import publish_table_change
+from evenwave.sync.batch_loader import BatchLoader, Record
 from evenwave.sync.reads import read_versions
 from evenwave.sync.record_schemas import TombstoneSchema
 from evenwave.sync.tables import PROFILES, SyncedTable
-from evenwave.sync.writes import Record, write_records
+from evenwave.sync.writes import write_records
 
 Result = dict[str, Any]
 
@@ -22,15 +23,20 @@ tombstone_schema = TombstoneSchema()
 
 def push_records(table: SyncedTable, user_id: UUID, raw_records: list[Any]) -> list[Result]:
     """Return one result for each of `raw_records`, in order."""
+    row_loader = BatchLoader(table.input_schema)
+    tombstone_loader = BatchLoader(tombstone_schema)
     results: list[Result] = []
     candidates: list[tuple[Record, Result]] = []
     for raw_record in raw_records:
         result: Result = {"id": get_raw_id(raw_record)}
         results.append(result)
         try:
-            candidates.append((load_record(table, user_id, raw_record), result))
+            record = (tombstone_loader if is_deletion(raw_record) else row_loader).load(raw_record)
+            if table is PROFILES:
+                validate_profile(record, user_id)
+            candidates.append((record, result))
         except ValidationError as error:
-            result.update(status="rejected", errors=flatten_errors(error.normalized_messages()))
+            result.update(status="rejected", errors=flatten_errors(error.messages_dict))
     if candidates:
         apply_candidates(table, user_id, candidates)
     return results
@@ -41,14 +47,15 @@ def get_raw_id(raw_record: object) -> str | None:
     return raw_id if isinstance(raw_id, str) and raw_id.isascii() else None
 
 
-def load_record(table: SyncedTable, user_id: UUID, raw_record: Any) -> Record:
-    is_deletion = isinstance(raw_record, dict) and raw_record.get("deleted") is True
-    record: Record = (tombstone_schema if is_deletion else table.input_schema).load(raw_record)
-    if table is PROFILES and is_deletion:
-        raise ValidationError("A profile is deleted only with its account.", "deleted")
-    if table is PROFILES and record["id"] != user_id:
-        raise ValidationError("This profile belongs to another account.", "id")
-    return record
+def is_deletion(raw_record: object) -> bool:
+    return isinstance(raw_record, dict) and raw_record.get("deleted") is True
+
+
+def validate_profile(profile: Record, user_id: UUID) -> None:
+    if profile["deleted"]:
+        raise ValidationError({"deleted": ["A profile is deleted only with its account."]})
+    if profile["id"] != str(user_id):
+        raise ValidationError({"id": ["This profile belongs to another account."]})
 
 
 def apply_candidates(
@@ -58,8 +65,8 @@ def apply_candidates(
     user = lock_user(user_id)
     stored_versions = read_versions(table, user_id, [record["id"] for record, _ in candidates])
     latest_times = {id: version.updated_at for id, version in stored_versions.items()}
-    winners: dict[UUID, Record] = {}
-    stale_results: list[tuple[UUID, Result]] = []
+    winners: dict[str, Record] = {}
+    stale_results: list[tuple[str, Result]] = []
     for record, result in candidates:
         id = record["id"]
         if id in latest_times and record["updated_at"] <= latest_times[id]:

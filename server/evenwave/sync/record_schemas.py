@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from marshmallow import ValidationError, fields, validate, validates_schema
+from marshmallow import ValidationError, validate, validates_schema
 
 from evenwave import limits
 from evenwave.fields import (
@@ -14,6 +14,7 @@ from evenwave.fields import (
     LocalDate,
     NonBlankText,
     Quantity,
+    RecordId,
     Text,
     TimeZone,
     WholeNumber,
@@ -44,8 +45,15 @@ def create_scale_field() -> WholeNumber:
 
 
 class VersionSchema(ApiSchema):
-    id = fields.UUID(required=True)
+    id = RecordId(required=True)
     updated_at = Instant(required=True)
+
+    def validate_record(self, record: dict[str, Any]) -> None:
+        """Check the rules that span fields. Use this and no hook: `BatchLoader` runs no hooks."""
+
+    @validates_schema
+    def run_record_validation(self, record: dict[str, Any], **_: Any) -> None:
+        self.validate_record(record)
 
 
 class TombstoneSchema(VersionSchema):
@@ -94,15 +102,14 @@ class MedicationInputSchema(RecordSchema):
     supply_counted_at = Instant(load_default=None)
     expiry_date = LocalDate(load_default=None)
 
-    @validates_schema
-    def validate_end_date(self, medication: dict[str, Any], **_: Any) -> None:
-        if medication["end_date"] and medication["end_date"] < medication["start_date"]:
+    def validate_record(self, record: dict[str, Any]) -> None:
+        if record["end_date"] and record["end_date"] < record["start_date"]:
             raise ValidationError("The end date can't be before the start date.", "endDate")
 
 
 class ScheduleSlotInputSchema(RecordSchema):
-    medication_id = fields.UUID(required=True)
-    series_id = fields.UUID(required=True)
+    medication_id = RecordId(required=True)
+    series_id = RecordId(required=True)
     start_date = LocalDate(required=True)
     time_of_day = Text(
         len("HH:mm"),
@@ -122,16 +129,16 @@ class ScheduleSlotInputSchema(RecordSchema):
 
 
 class ScheduleStopInputSchema(RecordSchema):
-    medication_id = fields.UUID(required=True)
-    series_id = fields.UUID(load_default=None)
+    medication_id = RecordId(required=True)
+    series_id = RecordId(load_default=None)
     stopped_at = Instant(required=True)
     resumed_at = Instant(load_default=None)
 
 
 class DoseLogInputSchema(RecordSchema):
-    medication_id = fields.UUID(required=True)
-    slot_id = fields.UUID(load_default=None)
-    series_id = fields.UUID(load_default=None)
+    medication_id = RecordId(required=True)
+    slot_id = RecordId(load_default=None)
+    series_id = RecordId(load_default=None)
     local_date = LocalDate(required=True)
     timezone = TimeZone(required=True)
     scheduled_at = Instant(load_default=None)
@@ -140,7 +147,7 @@ class DoseLogInputSchema(RecordSchema):
     amount = Quantity(limits.AMOUNT, required=True)
     feeling = create_scale_field()
     side_effects = create_tags_field()
-    event_id = fields.UUID(load_default=None)
+    event_id = RecordId(load_default=None)
     device_label = Text(limits.NAME_LENGTH, load_default=None)
 
 
@@ -152,7 +159,7 @@ class EventInputSchema(RecordSchema):
     seizure_type = Choice(*SEIZURE_TYPES, load_default=None)
     seizure_count = WholeNumber(1, limits.SEIZURE_COUNT, load_default=1)
     device_swipe = Flag(load_default=False)
-    emergency_med_id = fields.UUID(load_default=None)
+    emergency_med_id = RecordId(load_default=None)
     emergency_dose = Quantity(limits.AMOUNT, load_default=None)
     triggers = create_tags_field()
     side_effects = create_tags_field()
@@ -162,10 +169,9 @@ class EventInputSchema(RecordSchema):
     source = Choice("phone", "watch", "widget", "import", load_default="phone")
     device_label = Text(limits.NAME_LENGTH, load_default=None)
 
-    @validates_schema
-    def validate_start(self, event: dict[str, Any], **_: Any) -> None:
+    def validate_record(self, record: dict[str, Any]) -> None:
         # The server's clock would reject every entry from a phone whose clock is fast.
-        if event["started_at"] > event["updated_at"] + limits.FUTURE_TOLERANCE:
+        if record["started_at"] > record["updated_at"] + limits.FUTURE_TOLERANCE:
             raise ValidationError("The start time can't be in the future.", "startedAt")
 
 

@@ -3,7 +3,7 @@
 from copy import copy
 from typing import Any
 
-from marshmallow import Schema, fields, missing
+from marshmallow import fields, missing
 
 from evenwave.fields import ApiSchema
 from evenwave.sync import models, record_schemas
@@ -15,7 +15,7 @@ class SyncedTable:
     def __init__(
         self,
         model: type[models.SyncedRecord],
-        input_schema: type[Schema],
+        input_schema: type[record_schemas.RecordSchema],
         **read_only_fields: "fields.Field[Any]",
     ) -> None:
         self.name: str = model.__tablename__

@@ -2,8 +2,6 @@
 
 from collections.abc import Collection
 from functools import cache
-from typing import Any
-from uuid import UUID
 
 import orjson
 from sqlalchemy import JSON, Executable, Text, bindparam, cast, column, delete, func, insert, select
@@ -11,11 +9,11 @@ from sqlalchemy import JSON, Executable, Text, bindparam, cast, column, delete, 
 from evenwave.auth.models import User
 from evenwave.clock import get_current_time
 from evenwave.database import Base, db
+from evenwave.sync.batch_loader import Record
 from evenwave.sync.models import Tombstone
 from evenwave.sync.reads import get_sources
 from evenwave.sync.tables import SyncedTable
 
-Record = dict[str, Any]
 
 
 def allocate_revisions(user: User, count: int) -> range:
@@ -30,11 +28,12 @@ def allocate_revisions(user: User, count: int) -> range:
 
 
 def write_records(
-    table: SyncedTable, user: User, records: Collection[Record], stored_ids: Collection[UUID]
+    table: SyncedTable, user: User, records: Collection[Record], stored_ids: Collection[str]
 ) -> None:
     """Store `records`, replacing the row or the tombstone of those in `stored_ids`."""
+    user_id = str(user.id)
     rows = [
-        record | {"user_id": user.id, "revision": revision}
+        record | {"user_id": user_id, "revision": revision}
         for record, revision in zip(records, allocate_revisions(user, len(records)), strict=True)
     ]
     if replaced_ids := [row["id"] for row in rows if row["id"] in stored_ids]:
