@@ -25,6 +25,7 @@ from evenwave.jobs import init_celery
 from evenwave.live.publisher import init_publisher
 from evenwave.logs import register_request_logging
 from evenwave.mail import mail
+from evenwave.pages import routes as pages
 from evenwave.settings import load_settings
 from evenwave.sync import routes as sync
 
@@ -50,6 +51,7 @@ def create_app(settings: Mapping[str, Any] | None = None, clock: Clock = get_sys
     api = create_api(app)
     for module in (auth, session_routes, account, sync, articles, feedback, exports, health):
         api.register_blueprint(module.blueprint)
+    app.register_blueprint(pages.blueprint)
     register_error_handlers(app)
     app.cli.add_command(articles_cli)
     app.cli.add_command(feedback_cli)

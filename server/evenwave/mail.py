@@ -2,23 +2,26 @@
 
 import smtplib
 import ssl
-from typing import Any
 
+import structlog
+from celery import shared_task
 from flask import current_app, render_template
 from flask_mail import Connection, Mail, Message
 
 from evenwave.errors import DATABASE_OUTAGES
 
+logger = structlog.get_logger(__name__)
+
 SMTP_TIMEOUT_SECONDS = 10
 
-MAIL_TASK_OPTIONS: dict[str, Any] = {
+# Declares a task that retries for at least a code's lifetime while the SMTP server is down.
+mail_task = shared_task(
     # smtplib's and ssl's exceptions are subclasses of OSError.
-    "autoretry_for": (OSError, *DATABASE_OUTAGES),
-    "dont_autoretry_for": (smtplib.SMTPRecipientsRefused,),
-    "retry_backoff": True,
-    "retry_backoff_max": 60,
-    "max_retries": 40,
-}
+    autoretry_for=(OSError, *DATABASE_OUTAGES),
+    retry_backoff=True,
+    retry_backoff_max=60,
+    max_retries=40,
+)
 
 mail = Mail()
 
@@ -50,4 +53,10 @@ def send_mail(recipient: str, subject: str, template_name: str, **context: objec
         body=render_template(f"mail/{template_name}.txt", **context),
     )
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(message)
+        try:
+            connection.send(message)
+        except smtplib.SMTPRecipientsRefused as error:
+            # A 4xx reply is temporary and is retried. A 5xx reply is final.
+            if any(reply_code < 500 for reply_code, _ in error.recipients.values()):
+                raise
+            logger.warning("recipient_refused", template=template_name)

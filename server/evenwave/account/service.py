@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from celery import shared_task
 from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError
 
@@ -11,7 +10,7 @@ from evenwave.database import db
 from evenwave.errors import ApiError
 from evenwave.exports.service import delete_user_exports
 from evenwave.live.publisher import publish_table_change
-from evenwave.mail import MAIL_TASK_OPTIONS, send_mail
+from evenwave.mail import mail_task, send_mail
 from evenwave.sync.profiles import advance_profile_revision
 from evenwave.sync.tables import PROFILES
 
@@ -37,7 +36,7 @@ def change_email(user_id: UUID, email: str, code: str) -> None:
     publish_table_change(user_id, PROFILES.name)
 
 
-@shared_task(**MAIL_TASK_OPTIONS)
+@mail_task
 def send_email_change_notice(previous_email: str) -> None:
     send_mail(previous_email, "Your Evenwave email address was changed", "email_changed")
 

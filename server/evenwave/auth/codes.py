@@ -5,7 +5,6 @@ import secrets
 from datetime import timedelta
 from urllib.parse import urlencode
 
-from celery import shared_task
 from flask import current_app
 from sqlalchemy import delete, select
 
@@ -13,7 +12,7 @@ from evenwave.auth.hashing import hash_secret
 from evenwave.auth.models import SignInCode
 from evenwave.clock import get_current_time
 from evenwave.database import db
-from evenwave.mail import MAIL_TASK_OPTIONS, send_mail
+from evenwave.mail import mail_task, send_mail
 
 CODE_LENGTH = 8
 CODE_LIFETIME = timedelta(minutes=15)
@@ -28,7 +27,7 @@ def request_code(email: str) -> None:
     send_code.delay(row.id)
 
 
-@shared_task(**MAIL_TASK_OPTIONS)
+@mail_task
 def send_code(code_id: int) -> None:
     """Generate and mail a code, which replaces the address's earlier ones.
 

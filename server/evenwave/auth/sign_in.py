@@ -26,7 +26,7 @@ def sign_in_with_code(
     """Create the account if it is new. A `password` replaces the old one and its sessions."""
     if not consume_code(email, code):
         raise create_unauthorized_error("invalid_code", INVALID_CODE_MESSAGE)
-    existing_user = db.session.scalar(select(User).where(User.email == email).with_for_update())
+    existing_user = find_and_lock_user(email)
     user = existing_user or create_user(email)
     if password is not None:
         user.password_hash = hash_password(password)
@@ -42,6 +42,10 @@ def sign_in_with_password(email: str, password: str, device_label: str | None) -
             "invalid_credentials", "That email and password don't match."
         )
     return complete_sign_in(user, device_label, is_new_user=False)
+
+
+def find_and_lock_user(email: str) -> User | None:
+    return db.session.scalar(select(User).where(User.email == email).with_for_update())
 
 
 def create_user(email: str) -> User:

@@ -13,7 +13,6 @@ from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 from evenwave.auth.models import UserOwned
 from evenwave.database import Base
 
-
 # True of every row. Only a query that states it can use a revision index, so the planner cannot
 # prefer one to the primary key for a lookup by id, which would scan all the user's rows.
 REVISION_INDEX_PREDICATE = text("revision > 0")

@@ -139,7 +139,10 @@ def read_latest_cursors(user_id: UUID) -> dict[str, str]:
 def build_cursors_query() -> Executable:
     def build_latest_revision(table: SyncedTable) -> ColumnElement[int]:
         maxima = [
-            source.select_by_revision(source.model.revision).order_by(source.model.revision.desc()).limit(1).scalar_subquery()
+            source.select_by_revision(source.model.revision)
+            .order_by(source.model.revision.desc())
+            .limit(1)
+            .scalar_subquery()
             for source in get_sources(table)
         ]
         return func.greatest(0, *maxima).label(table.name)
@@ -155,7 +158,9 @@ def read_versions(table: SyncedTable, user_id: UUID, ids: Collection[str]) -> di
 
 @cache
 def build_versions_query(table: SyncedTable) -> Executable:
-    ids = func.string_to_table(bindparam("ids", type_=Text), ",").table_valued("id").render_derived()
+    ids = (
+        func.string_to_table(bindparam("ids", type_=Text), ",").table_valued("id").render_derived()
+    )
     branches = [
         source.select(source.model.updated_at, source.json.label("json"))
         .where(source.model.id == cast(ids.c.id, Uuid))

@@ -37,10 +37,11 @@ def copy_as_required(field: "fields.Field[Any]") -> "fields.Field[Any]":
 
 
 PROFILES = SyncedTable(models.Profile, record_schemas.ProfileInputSchema, email=fields.String())
+MEDICATIONS = SyncedTable(models.Medication, record_schemas.MedicationInputSchema)
 
 SYNCED_TABLES = (
     PROFILES,
-    SyncedTable(models.Medication, record_schemas.MedicationInputSchema),
+    MEDICATIONS,
     SyncedTable(models.ScheduleSlot, record_schemas.ScheduleSlotInputSchema),
     SyncedTable(models.ScheduleStop, record_schemas.ScheduleStopInputSchema),
     SyncedTable(models.DoseLog, record_schemas.DoseLogInputSchema),

@@ -15,7 +15,6 @@ from evenwave.sync.reads import get_sources
 from evenwave.sync.tables import SyncedTable
 
 
-
 def allocate_revisions(user: User, count: int) -> range:
     """Reserve the next `count` revisions. The row lock makes them commit in order.
 
