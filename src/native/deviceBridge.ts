@@ -1,0 +1,15 @@
+import NativeDeviceBridge from './specs/NativeDeviceBridge';
+import type { DeviceBridge } from '../shared/services/DeviceBridge';
+
+export const deviceBridge: DeviceBridge = {
+  readQueueFiles: () => NativeDeviceBridge.readQueueFiles(),
+  deleteQueueFile: name => NativeDeviceBridge.deleteQueueFile(name),
+  quarantineQueueFile: name => NativeDeviceBridge.quarantineQueueFile(name),
+  writeSnapshot: contents => NativeDeviceBridge.writeSnapshot(contents),
+  clearSnapshot: () => NativeDeviceBridge.clearSnapshot(),
+  getWatchStatus: () => NativeDeviceBridge.getWatchStatus(),
+  onQueueChange: listener => {
+    const subscription = NativeDeviceBridge.onQueueChange(listener);
+    return () => subscription.remove();
+  },
+};
