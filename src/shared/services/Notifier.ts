@@ -1,6 +1,8 @@
 import type { Unsubscribe } from './Unsubscribe';
 
-export type NotificationActionId = 'taken' | 'skipped' | 'snooze';
+export const NOTIFICATION_ACTION_IDS = ['taken', 'skipped', 'snooze'] as const;
+
+export type NotificationActionId = (typeof NOTIFICATION_ACTION_IDS)[number];
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export type NotificationContent = {
@@ -27,7 +29,7 @@ export type NotificationAction = {
 };
 
 export type Notifier = {
-  /** Replaces any scheduled notification with the same `id`. */
+  /** Replaces the notification with the same `id`. One whose `at` has passed displays at once. */
   schedule(
     id: string,
     at: number,
@@ -38,8 +40,15 @@ export type Notifier = {
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
   getScheduledNotifications(): Promise<ScheduledNotification[]>;
+  getDisplayedNotifications(): Promise<ScheduledNotification[]>;
+  /** Registers the scheduled notifications with the system again. A force stop drops them. */
+  restoreAlarms(): Promise<void>;
   requestPermission(): Promise<NotificationPermission>;
   getPermission(): Promise<NotificationPermission>;
   openSettings(): Promise<void>;
+  /** False when Android may deliver a scheduled notification late. */
+  canScheduleExactAlarms(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
+  /** The entry point registers the only listener, which also runs while the app is closed. */
   onAction(listener: (action: NotificationAction) => Promise<void>): Unsubscribe;
 };

@@ -1,0 +1,57 @@
+import { readExpectedNotifications } from './expectedNotifications';
+import { listNotificationChanges } from './notificationChanges';
+import type { AccountDatabase } from '../../shared/database/accountDatabase';
+import { createSerialTask } from '../../shared/lib/createSerialTask';
+import type { Services } from '../../shared/services/Services';
+import { openSessionStore } from '../../shared/session/sessionStore';
+
+export type ReminderServices = Pick<Services, 'clock' | 'notifier' | 'secretStore'>;
+
+/** A session whose token has expired still counts, so reminders keep firing after a 401. */
+export const isActiveAccount = async (
+  { secretStore }: ReminderServices,
+  accountId: string,
+): Promise<boolean> => {
+  const session = (await openSessionStore(secretStore)).getValue();
+  return session !== null && session.userId === accountId && !session.isAccountDeleted;
+};
+
+const applyExpectedNotifications = async (
+  services: ReminderServices,
+  database: AccountDatabase,
+): Promise<void> => {
+  const { clock, notifier } = services;
+  const scheduled = await notifier.getScheduledNotifications();
+  const displayed = await notifier.getDisplayedNotifications();
+  const hasExactAlarms = await notifier.canScheduleExactAlarms();
+  // The clock is read last, so that a notification delivered meanwhile is not scheduled again.
+  const now = clock.getTime();
+  const timezone = clock.getTimezone();
+  const expected = await readExpectedNotifications(database, { now, timezone, hasExactAlarms });
+  const changes = listNotificationChanges({ expected, scheduled, displayed }, now);
+
+  // Cancelling first keeps the pending count under the platform's limit.
+  for (const id of changes.idsToCancel) {
+    await notifier.cancel(id);
+  }
+  for (const { id, at, actions, content } of changes.toSchedule) {
+    // A sign-out during this run has cancelled everything, and nothing may be added after it.
+    if (await isActiveAccount(services, database.userId)) {
+      await notifier.schedule(id, at, actions, content);
+    }
+  }
+};
+
+const tasksByDatabase = new WeakMap<AccountDatabase, () => Promise<void>>();
+
+/** Makes the phone's reminders match the diary. Runs for one database never overlap. */
+export const reconcileReminders = (
+  services: ReminderServices,
+  database: AccountDatabase,
+): Promise<void> => {
+  const task =
+    tasksByDatabase.get(database) ??
+    createSerialTask(() => applyExpectedNotifications(services, database));
+  tasksByDatabase.set(database, task);
+  return task();
+};
