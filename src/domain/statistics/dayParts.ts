@@ -1,0 +1,35 @@
+import { countSeizures } from './frequency';
+import type { Seizure } from './period';
+import { groupBy } from '../collections';
+import { toTime } from '../dates';
+import type { TimeOfDay } from '../records';
+import { getTimeOfDay } from '../timezones';
+
+const DAY_PART_HOUR_COUNT = 6;
+
+const DAY_PARTS = [
+  { name: 'night', from: '00:00', to: '06:00' },
+  { name: 'morning', from: '06:00', to: '12:00' },
+  { name: 'afternoon', from: '12:00', to: '18:00' },
+  { name: 'evening', from: '18:00', to: '00:00' },
+] as const;
+
+export type DayPartCount = {
+  name: (typeof DAY_PARTS)[number]['name'];
+  from: TimeOfDay;
+  /** Exclusive. */
+  to: TimeOfDay;
+  seizureCount: number;
+};
+
+/** Uses the clock time in the zone in which each event was logged. */
+export const countSeizuresByDayPart = (seizures: Seizure[]): DayPartCount[] => {
+  const seizuresByIndex = groupBy(seizures, ({ event }) => {
+    const hour = Number(getTimeOfDay(toTime(event.startedAt), event.timezone).slice(0, 2));
+    return Math.floor(hour / DAY_PART_HOUR_COUNT);
+  });
+  return DAY_PARTS.map((dayPart, index) => ({
+    ...dayPart,
+    seizureCount: countSeizures(seizuresByIndex.get(index) ?? []),
+  }));
+};

@@ -1,0 +1,47 @@
+import { type DurationSummary, summarizeDurations } from './durations';
+import {
+  compareFrequency,
+  countSeizures,
+  filterBySeizureType,
+  type FrequencyComparison,
+} from './frequency';
+import type { Period, Seizure } from './period';
+import { sortBy } from '../collections';
+import { isInRange } from '../dates';
+import type { LocalDate, SeizureType } from '../records';
+
+export type SeizureTypeSummary = FrequencyComparison & {
+  seizureType: SeizureType | null;
+  durations: DurationSummary | null;
+  fromSleepCount: number;
+  /** Null when the type occurred only in the period before. */
+  lastDate: LocalDate | null;
+};
+
+export const countSeizuresFromSleep = (seizures: Seizure[]): number =>
+  countSeizures(seizures.filter(({ event }) => event.isDuringSleep));
+
+export const countAuras = (period: Period): number =>
+  period.events.filter(event => event.kind === 'aura').length;
+
+/** Most frequent first. A type that occurred only in the period before is listed too. */
+export const summarizeSeizureTypes = (period: Period): SeizureTypeSummary[] => {
+  const { seizures, earlierSeizures, previousRange } = period;
+  const previousSeizures = previousRange
+    ? earlierSeizures.filter(seizure => isInRange(seizure.date, previousRange))
+    : [];
+  const seizureTypes = new Set(
+    [...seizures, ...previousSeizures].map(seizure => seizure.seizureType),
+  );
+  const summaries = [...seizureTypes].map(seizureType => {
+    const typePeriod = filterBySeizureType(period, seizureType);
+    return {
+      ...compareFrequency(typePeriod),
+      seizureType,
+      durations: summarizeDurations(typePeriod.seizures),
+      fromSleepCount: countSeizuresFromSleep(typePeriod.seizures),
+      lastDate: typePeriod.seizures.at(-1)?.date ?? null,
+    };
+  });
+  return sortBy(summaries, summary => -summary.current.seizureCount);
+};
