@@ -27,7 +27,8 @@ export const MailSection = ({ services: { httpClient, links } }: SectionProps) =
 
   useEffect(() => {
     const timer = setInterval(async () => {
-      const response = address && (await fetch(`/messages?to=${encodeURIComponent(address)}`).catch(() => null));
+      const response =
+        address && (await fetch(`/messages?to=${encodeURIComponent(address)}`).catch(() => null));
       setLastMail(response && response.ok ? (await response.json()).at(-1) : undefined);
     }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
@@ -43,7 +44,9 @@ export const MailSection = ({ services: { httpClient, links } }: SectionProps) =
         onChange={event => setAddress(event.target.value)}
       />
       {lastMail ? <pre>{`${lastMail.subject}\n\n${lastMail.text}`}</pre> : <p>No mail yet.</p>}
-      {appLink && <button onClick={() => links.receiveUrl(appLink)}>Open the link in the app</button>}
+      {appLink && (
+        <button onClick={() => links.receiveUrl(appLink)}>Open the link in the app</button>
+      )}
     </PanelSection>
   );
 };

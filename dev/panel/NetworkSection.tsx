@@ -21,7 +21,10 @@ export const NetworkSection = ({ services: { networkMonitor, serverMode } }: Sec
         </label>
         <label>
           Server
-          <select value={mode} onChange={event => serverMode.setValue(event.target.value as ServerMode)}>
+          <select
+            value={mode}
+            onChange={event => serverMode.setValue(event.target.value as ServerMode)}
+          >
             {SERVER_MODES.map(name => (
               <option key={name}>{name}</option>
             ))}

@@ -8,7 +8,9 @@ const hasDemoAccount = async ({ apiUrl }: ServerUrls): Promise<boolean> => {
   const client = axios.create({ baseURL: apiUrl, validateStatus: null });
   const { status, data } = await client.post('/auth/password', DEMO_CREDENTIALS);
   if (status === 200) {
-    await client.post('/auth/sign-out', null, { headers: { Authorization: `Bearer ${data.token}` } });
+    await client.post('/auth/sign-out', null, {
+      headers: { Authorization: `Bearer ${data.token}` },
+    });
   }
   return status === 200;
 };

@@ -61,7 +61,8 @@ export const createServerAccount = async (
   const client = axios.create({ baseURL: urls.apiUrl });
   const { email } = credentials;
   const code = await receiveCode(urls, email, () => client.post('/auth/magic/request', { email }));
-  const { token, profile } = (await client.post('/auth/magic/verify', { ...credentials, code })).data;
+  const { token, profile } = (await client.post('/auth/magic/verify', { ...credentials, code }))
+    .data;
   client.defaults.headers.Authorization = `Bearer ${token}`;
 
   const pushBatch = async (table: SyncedTable, records: object[]): Promise<void> => {

@@ -27,7 +27,13 @@ export const simulateNetwork = (
     if (serverMode.getValue() === 'failing') {
       const data = { code: 'service_unavailable', message: 'Simulated failure.' };
       const response = { status: 503, statusText: '', headers: {}, data, config };
-      throw new AxiosError('the server failed', AxiosError.ERR_BAD_RESPONSE, config, null, response);
+      throw new AxiosError(
+        'the server failed',
+        AxiosError.ERR_BAD_RESPONSE,
+        config,
+        null,
+        response,
+      );
     }
     return sendToServer(config);
   };

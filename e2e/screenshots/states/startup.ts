@@ -7,7 +7,9 @@ export const STATES: ScreenState[] = [
     sample: 'typical',
     open: async page => {
       await expectText(page, 'Today');
-      await page.evaluate(() => window.preview.sqlDriver.failStatements(/from "(events|dose_logs)"/));
+      await page.evaluate(() =>
+        window.preview.sqlDriver.failStatements(/from "(events|dose_logs)"/),
+      );
       await page.evaluate(() => window.preview.clock.advanceTime(24 * 60 * 60 * 1000));
       await expectText(page, 'This didn’t load');
     },

@@ -1,0 +1,35 @@
+import { AppState } from 'react-native';
+import { getTimeZone } from 'react-native-localize';
+
+import { MINUTE_MS } from '../domain/dates';
+import { isValidTimezone } from '../domain/timezones';
+import type { Clock } from '../shared/services/Clock';
+
+export const clock: Clock = {
+  getTime: () => Date.now(),
+
+  // Hermes caches the zone at launch, so Intl would miss a flight.
+  getTimezone: () => {
+    const timezone = getTimeZone();
+    // A phone can report a custom offset such as "GMT+05:30", which the server would reject.
+    return isValidTimezone(timezone) ? timezone : 'UTC';
+  },
+
+  onTick: listener => {
+    let timer: ReturnType<typeof setTimeout>;
+    const scheduleTick = (): void => {
+      timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    };
+    const tick = (): void => {
+      clearTimeout(timer);
+      scheduleTick();
+      listener();
+    };
+    const subscription = AppState.addEventListener('change', state => state === 'active' && tick());
+    scheduleTick();
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  },
+};
