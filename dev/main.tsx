@@ -12,6 +12,7 @@ import { FakePdfPreview } from './components/FakePdfPreview';
 import { FakeWebPage } from './components/FakeWebPage';
 import { SAMPLE_DIARIES, type SampleName } from './demo/sampleDiaries';
 import { storeDiary } from './demo/storeDiary';
+import { Panel } from './panel/Panel';
 import { initializeLocalization } from '../src/shared/localization/initializeLocalization';
 import type { PlatformComponents } from '../src/shared/services/PlatformComponents';
 
@@ -33,7 +34,6 @@ const sampleName = parameters.get('sample') as SampleName | null;
 const startTime = parameters.get('now');
 
 const services = await createPreviewServices(sampleName === null);
-window.preview = services;
 initializeLocalization(services.deviceInfo.getRegionSettings());
 
 if (parameters.has('textScale')) {
@@ -52,6 +52,8 @@ if (sampleName) {
   await storeDiary(services, diary);
 }
 
+window.preview = services;
 createRoot(document.querySelector('#phone') as Element).render(
   <App services={services} components={COMPONENTS} />,
 );
+createRoot(document.querySelector('#panel') as Element).render(<Panel services={services} />);

@@ -1,8 +1,11 @@
 import { BROWSER_FILE_SOURCES } from './browserFileSources';
 import { createBrowserSqlDriver } from './browserSqlDriver';
 import { createHttpClient } from '../../src/shared/api/createHttpClient';
+import { createStore } from '../../src/shared/lib/createStore';
 import type { RegionSettings } from '../../src/shared/services/DeviceInfo';
+import type { Credentials } from '../scripts/serverClient';
 import { createStandIns } from '../standIns/createStandIns';
+import { type ServerMode, simulateNetwork } from '../standIns/simulateNetwork';
 
 const TICK_CHECK_INTERVAL_MS = 1000;
 
@@ -37,10 +40,19 @@ export const createPreviewServices = async (isPersistent: boolean) => {
   window.addEventListener('online', () => networkMonitor.setOnline(true));
   window.addEventListener('offline', () => networkMonitor.setOnline(false));
 
-  return {
+  const httpClient = createHttpClient(`${location.origin}/api`);
+  const serverMode = createStore<ServerMode>('working');
+  simulateNetwork(httpClient, networkMonitor, serverMode);
+
+  const services = {
     ...standIns,
-    httpClient: createHttpClient(`${location.origin}/api`),
+    httpClient,
     sqlDriver: await createBrowserSqlDriver(isPersistent),
+  };
+  return {
+    ...services,
+    serverMode,
+    signIn: async (_credentials: Credentials) => undefined,
   };
 };
 

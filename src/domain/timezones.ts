@@ -16,6 +16,12 @@ const getZone = (timezone: string): MomentZone => {
 
 export const isValidTimezone = (timezone: string): boolean => moment.tz.zone(timezone) !== null;
 
+/** A zone that is `offsetMinutes` behind UTC at `time`, preferring one without clock changes. */
+export const findTimezoneByOffset = (time: number, offsetMinutes: number): string => {
+  const names = moment.tz.names().filter(name => getZone(name).utcOffset(time) === offsetMinutes);
+  return names.find(name => name.startsWith('Etc/')) ?? names[0] ?? 'UTC';
+};
+
 /** The wall clock in `timezone`, as an ISO 8601 string whose `Z` carries no meaning. */
 const getWallClock = (time: number, timezone: string): string =>
   toInstant(time - getZone(timezone).utcOffset(time) * MINUTE_MS);

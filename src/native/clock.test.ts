@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 
+import { getTimeOfDay } from '../domain/timezones';
 import { clock } from './clock';
 
 jest.mock('react-native-localize', () => ({ getTimeZone: jest.fn() }));
@@ -8,13 +9,17 @@ jest.mock('react-native-localize', () => ({ getTimeZone: jest.fn() }));
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-10T08:00:45Z') }));
 afterEach(() => jest.useRealTimers());
 
-test.each([
-  ['Asia/Kathmandu', 'Asia/Kathmandu'],
-  ['GMT+05:30', 'UTC'],
-])('reports the system zone %s as %s', (systemZone, expectedZone) => {
-  jest.mocked(getTimeZone).mockReturnValue(systemZone);
+test('reports the system zone', () => {
+  jest.mocked(getTimeZone).mockReturnValue('Asia/Kathmandu');
 
-  expect(clock.getTimezone()).toBe(expectedZone);
+  expect(clock.getTimezone()).toBe('Asia/Kathmandu');
+});
+
+test('replaces an unknown system zone with one that shows the same time', () => {
+  jest.mocked(getTimeZone).mockReturnValue('GMT+05:30');
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-330);
+
+  expect(getTimeOfDay(Date.now(), clock.getTimezone())).toBe('13:30');
 });
 
 test('ticks at the start of each minute', () => {

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 
 import { MINUTE_MS } from '../domain/dates';
-import { isValidTimezone } from '../domain/timezones';
+import { findTimezoneByOffset, isValidTimezone } from '../domain/timezones';
 import type { Clock } from '../shared/services/Clock';
 
 export const clock: Clock = {
@@ -11,8 +11,10 @@ export const clock: Clock = {
   // Hermes caches the zone at launch, so Intl would miss a flight.
   getTimezone: () => {
     const timezone = getTimeZone();
-    // A phone can report a custom offset such as "GMT+05:30", which the server would reject.
-    return isValidTimezone(timezone) ? timezone : 'UTC';
+    // A phone can report a custom offset such as "GMT+05:30", or a zone newer than the app.
+    return isValidTimezone(timezone)
+      ? timezone
+      : findTimezoneByOffset(Date.now(), new Date().getTimezoneOffset());
   },
 
   onTick: listener => {
