@@ -33,7 +33,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', 'server/', 'dist/', '*.generated.ts'],
+  ignorePatterns: ['/android/', '/ios/', '/server/', '/dist/', '*.generated.ts'],
   settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],

@@ -10,8 +10,7 @@ import { applyTextScale } from './browser/textScale';
 import { FakeDateTimePicker } from './components/FakeDateTimePicker';
 import { FakePdfPreview } from './components/FakePdfPreview';
 import { FakeWebPage } from './components/FakeWebPage';
-import { SAMPLE_DIARIES, type SampleName } from './demo/sampleDiaries';
-import { storeDiary } from './demo/storeDiary';
+import type { SampleName } from './demo/sampleDiaries';
 import { Panel } from './panel/Panel';
 import { initializeLocalization } from '../src/shared/localization/initializeLocalization';
 import type { PlatformComponents } from '../src/shared/services/PlatformComponents';
@@ -30,26 +29,15 @@ const COMPONENTS: PlatformComponents = {
 };
 
 const parameters = new URLSearchParams(location.search);
-const sampleName = parameters.get('sample') as SampleName | null;
 const startTime = parameters.get('now');
 
-const services = await createPreviewServices(sampleName === null);
+const services = await createPreviewServices({
+  sampleName: parameters.get('sample') as SampleName | null,
+  startTime: startTime === null ? null : Date.parse(startTime),
+});
 initializeLocalization(services.deviceInfo.getRegionSettings());
-
 if (parameters.has('textScale')) {
   applyTextScale(Number(parameters.get('textScale')));
-}
-if (startTime) {
-  services.clock.setTime(Date.parse(startTime));
-}
-if (sampleName) {
-  const diary = SAMPLE_DIARIES[sampleName]({
-    userId: '6f1c2a54-3b7e-4d19-9a55-0c8e7d21b4f3',
-    email: 'sam@example.com',
-    now: services.clock.getTime(),
-    timezone: services.clock.getTimezone(),
-  });
-  await storeDiary(services, diary);
 }
 
 window.preview = services;

@@ -1,7 +1,9 @@
 import initSqlJs from 'sql.js';
 
 import { buildProfile, parseLocalTime, TIMEZONE } from './builders';
-import { type DiaryRecords, storeDiary } from '../dev/demo/storeDiary';
+import type { DiaryRecords } from '../dev/demo/storeDiary';
+import { createInMemoryServer } from '../dev/server/createInMemoryServer';
+import { storeSyncedDiary } from '../dev/server/seedServer';
 import { createStandIns } from '../dev/standIns/createStandIns';
 import { createSqlJsDriver } from '../dev/standIns/sqlJsDriver';
 import { createHttpClient } from '../src/shared/api/createHttpClient';
@@ -24,12 +26,16 @@ export const createTestServices = async ({
   };
 };
 
-/** A signed-in phone whose real SQLite database holds `records`, already synced. */
+/** A signed-in phone whose real SQLite database holds `records`, as its in-memory server does. */
 export const createTestDevice = async (
   records: Partial<DiaryRecords> = {},
   options: DeviceOptions = {},
 ) => {
   const services = await createTestServices(options);
-  const database = await storeDiary(services, { profiles: [buildProfile()], ...records });
-  return { services, database, clock: services.clock };
+  const server = createInMemoryServer({ getTime: services.clock.getTime });
+  const database = await storeSyncedDiary(services, server, {
+    profiles: [buildProfile()],
+    ...records,
+  });
+  return { services, server, database, clock: services.clock };
 };

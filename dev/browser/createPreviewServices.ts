@@ -1,58 +1,57 @@
-import { BROWSER_FILE_SOURCES } from './browserFileSources';
-import { createBrowserSqlDriver } from './browserSqlDriver';
+import { registerBackgroundHandlers } from '../../src/app/backgroundHandlers';
+import { type Credentials, signInWithPassword } from '../../src/features/auth/signIn';
 import { createHttpClient } from '../../src/shared/api/createHttpClient';
+import { createLiveUpdates } from '../../src/shared/api/createLiveUpdates';
 import { createStore } from '../../src/shared/lib/createStore';
-import type { RegionSettings } from '../../src/shared/services/DeviceInfo';
-import type { Credentials } from '../scripts/serverClient';
-import { createStandIns } from '../standIns/createStandIns';
-import { type ServerMode, simulateNetwork } from '../standIns/simulateNetwork';
+import { SAMPLE_ARTICLES } from '../demo/sampleArticles';
+import { SAMPLE_DIARIES, type SampleName } from '../demo/sampleDiaries';
+import { createInMemoryServer } from '../server/createInMemoryServer';
+import { storeSyncedDiary } from '../server/seedServer';
+import {
+  disconnectWhileOffline,
+  type ServerMode,
+  simulateNetwork,
+} from '../standIns/simulateNetwork';
+import { createBrowserSqlDriver } from './browserSqlDriver';
+import { createBrowserStandIns } from './createBrowserStandIns';
 
-const TICK_CHECK_INTERVAL_MS = 1000;
+const SAMPLE_USER = { userId: '6f1c2a54-3b7e-4d19-9a55-0c8e7d21b4f3', email: 'sam@example.com' };
 
-const getBrowserRegion = (): RegionSettings => ({
-  countryCode: new Intl.Locale(navigator.language).maximize().region ?? 'GB',
-  uses24HourClock: !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
-    .hour12,
-});
+type PreviewOptions = {
+  /** Opens this generated diary against the in-memory server, and stores nothing. */
+  sampleName: SampleName | null;
+  startTime: number | null;
+};
 
-/** The stand-ins, following the browser's clock, zone and connection until they are overridden. */
-export const createPreviewServices = async (isPersistent: boolean) => {
-  const standIns = createStandIns(
-    {
-      getSystemTime: Date.now,
-      getSystemTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-    },
-    isPersistent ? localStorage : undefined,
-    getBrowserRegion(),
-  );
-  const { clock, fileStore, networkMonitor } = standIns;
-  Object.assign(fileStore.sources, BROWSER_FILE_SOURCES);
+export const createPreviewServices = async ({ sampleName, startTime }: PreviewOptions) => {
+  const standIns = createBrowserStandIns(sampleName ? undefined : localStorage);
+  const { clock, networkMonitor } = standIns;
+  if (startTime !== null) {
+    clock.setTime(startTime);
+  }
 
-  let lastMinute = new Date(clock.getTime()).getMinutes();
-  setInterval(() => {
-    const minute = new Date(clock.getTime()).getMinutes();
-    if (minute !== lastMinute) {
-      lastMinute = minute;
-      clock.tick();
-    }
-  }, TICK_CHECK_INTERVAL_MS);
-
-  window.addEventListener('online', () => networkMonitor.setOnline(true));
-  window.addEventListener('offline', () => networkMonitor.setOnline(false));
-
-  const httpClient = createHttpClient(`${location.origin}/api`);
-  const serverMode = createStore<ServerMode>('working');
-  simulateNetwork(httpClient, networkMonitor, serverMode);
-
+  const sampleServer = createInMemoryServer({ getTime: clock.getTime, articles: SAMPLE_ARTICLES });
+  const liveUpdates = sampleName ? sampleServer.liveUpdates : createLiveUpdates(location.origin);
   const services = {
     ...standIns,
-    httpClient,
-    sqlDriver: await createBrowserSqlDriver(isPersistent),
+    httpClient: createHttpClient(`${location.origin}/api`),
+    liveUpdates: disconnectWhileOffline(liveUpdates, networkMonitor),
+    sqlDriver: await createBrowserSqlDriver(sampleName === null),
   };
+  if (sampleName) {
+    const owner = { ...SAMPLE_USER, now: clock.getTime(), timezone: clock.getTimezone() };
+    await storeSyncedDiary(services, sampleServer, SAMPLE_DIARIES[sampleName](owner));
+  }
+
+  const serverMode = createStore<ServerMode>('working');
+  simulateNetwork(services.httpClient, networkMonitor, serverMode);
+  registerBackgroundHandlers(services);
+
   return {
     ...services,
+    sampleServer,
     serverMode,
-    signIn: async (_credentials: Credentials) => undefined,
+    signIn: (credentials: Credentials) => signInWithPassword(services, credentials),
   };
 };
 

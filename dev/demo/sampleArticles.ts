@@ -1,0 +1,3 @@
+import type { Schemas } from '../server/serverState';
+
+export const SAMPLE_ARTICLES: Schemas['Article'][] = [];
