@@ -7,20 +7,16 @@ import {
 
 import { ACCOUNT_ROUTES } from './accountRoutes';
 import { CONTENT_ROUTES } from './contentRoutes';
-import { createErrorResponse, NOT_FOUND, type Routes, type ServerResponse } from './routing';
+import { NOT_FOUND, type Routes, type ServerResponse } from './routing';
 import type { Schemas, ServerState } from './serverState';
 import { SYNC_ROUTES } from './syncRoutes';
 import type { LiveUpdates } from '../../src/shared/services/LiveUpdates';
-
-/** `timeout` never answers, `unreachable` fails at once and `failing` answers 503. */
-export type ServerMode = 'normal' | 'timeout' | 'unreachable' | 'failing';
 
 export type InMemoryServer = {
   state: ServerState;
   /** For `httpClient.defaults.adapter`. */
   adapter: AxiosAdapter;
   liveUpdates: LiveUpdates;
-  setMode(mode: ServerMode): void;
 };
 
 type ServerOptions = { getTime?: () => number; articles?: Schemas['Article'][] };
@@ -42,7 +38,7 @@ const routeRequest = (state: ServerState, config: InternalAxiosRequestConfig): S
   );
 };
 
-/** The API's routes, except export, over an in-memory store. */
+/** The API's routes, except export, over an in-memory store. `simulateNetwork` adds the faults. */
 export const createInMemoryServer = ({
   getTime = Date.now,
   articles = [],
@@ -56,20 +52,9 @@ export const createInMemoryServer = ({
     feedback: new Map(),
     rejections: new Map(),
   };
-  let mode: ServerMode = 'normal';
 
   const adapter: AxiosAdapter = async config => {
-    if (mode === 'unreachable') {
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    }
-    if (mode === 'timeout') {
-      await new Promise(resolve => setTimeout(resolve, config.timeout));
-      throw new AxiosError(`timeout of ${config.timeout}ms`, AxiosError.ECONNABORTED, config);
-    }
-    const { status, body } =
-      mode === 'failing'
-        ? createErrorResponse(503, 'service_unavailable')
-        : routeRequest(state, config);
+    const { status, body } = routeRequest(state, config);
     const response: AxiosResponse = {
       status,
       statusText: '',
@@ -92,9 +77,6 @@ export const createInMemoryServer = ({
         listeners?.add(listener);
         return () => listeners?.delete(listener);
       },
-    },
-    setMode: newMode => {
-      mode = newMode;
     },
   };
 };

@@ -69,9 +69,10 @@ it('also sends an edit that was made while the record was in flight', async () =
   expect(getServerRecord('events', event.id)).toMatchObject({ notes: 'Edited' });
 });
 
-it.each(['unreachable', 'failing'])('keeps a change queued when the server is %s', async mode => {
-  const { server, device } = await saveOneEvent();
-  server.setMode(mode);
+it.each(['timing out', 'failing'])('keeps a change queued when the server is %s', async mode => {
+  const { serverMode, device } = await saveOneEvent();
+  device.services.httpClient.defaults.timeout = 1;
+  serverMode.setValue(mode);
 
   await expect(device.syncNow()).rejects.toThrow('/sync');
 
