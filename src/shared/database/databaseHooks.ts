@@ -35,6 +35,8 @@ type DatabaseQueryOptions<Result> = {
   read: (reader: Reader) => Promise<Result>;
   /** Keeps showing the previous key's result while the new one loads. */
   keepsPreviousResult?: boolean;
+  /** While false the query does not run. It catches up with the missed commits once enabled. */
+  isEnabled?: boolean;
 };
 
 export const useDatabaseQuery = <Result>({
@@ -42,12 +44,14 @@ export const useDatabaseQuery = <Result>({
   tables,
   read,
   keepsPreviousResult = false,
+  isEnabled = true,
 }: DatabaseQueryOptions<Result>): UseQueryResult<Result> => {
   const database = useDatabase();
   return useQuery({
     queryKey: key,
     queryFn: () => database.read(read),
     meta: { tables },
+    enabled: isEnabled,
     staleTime: Infinity,
     // A form that opens later must not start from a cached result that a write has outdated.
     gcTime: 0,

@@ -9,14 +9,17 @@ type FilterChipsProps<Value> = {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** What the chips sit on. */
+  surface?: 'card' | 'page';
 };
 
-/** One line of chips on the page that scrolls sideways, of which one is selected. */
+/** One line of chips that scrolls sideways, of which one is selected. */
 export const FilterChips = <Value,>({
   accessibilityLabel,
   options,
   value,
   onChange,
+  surface = 'page',
 }: FilterChipsProps<Value>) => (
   <ScrollView
     horizontal
@@ -29,7 +32,7 @@ export const FilterChips = <Value,>({
         <Chip
           key={option.label}
           role="radio"
-          surface="page"
+          surface={surface}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

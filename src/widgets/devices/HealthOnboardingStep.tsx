@@ -1,1 +1,6 @@
-export const HealthOnboardingStep = () => null;
+import { useEffect } from 'react';
+
+export const HealthOnboardingStep = ({ onDone }: { onDone: () => void }) => {
+  useEffect(() => onDone(), [onDone]);
+  return null;
+};
