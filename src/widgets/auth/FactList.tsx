@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+
+import type { Tone } from '../../shared/theme/colors';
+import { Badge } from '../../shared/ui/Badge';
+import type { IconName } from '../../shared/ui/icons';
+import { ListRow } from '../../shared/ui/ListRow';
+
+type Fact = { icon: IconName; title: string; message: string };
+type FactListProps = { facts: readonly Fact[]; tone?: Tone };
+
+/** What an action will do, read before the user starts it. */
+export const FactList = ({ facts, tone = 'accent' }: FactListProps) => (
+  <View>
+    {facts.map(({ icon, title, message }) => (
+      <ListRow
+        key={title}
+        leading={<Badge tone={tone} icon={icon} />}
+        title={title}
+        subtitle={message}
+      />
+    ))}
+  </View>
+);
