@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { AccountRoot } from './AccountRoot';
 import { clearAccountTraces, eraseLocalAccount } from './localAccount';
@@ -11,20 +11,13 @@ import { useServices } from '../shared/services/servicesContext';
 import { SessionStoreProvider, useSession } from '../shared/session/sessionContext';
 import { openSessionStore, type Session } from '../shared/session/sessionStore';
 
-const SignedOutRoot = () => {
-  const services = useServices();
-  useEffect(() => {
-    clearAccountTraces(services).catch(error => logError('clearing account traces', error));
-  }, [services]);
-
-  return (
-    <QueryProvider>
-      <UiProviders themePreference="system">
-        <AuthStack />
-      </UiProviders>
-    </QueryProvider>
-  );
-};
+const SignedOutRoot = ({ isAccountDeleted }: { isAccountDeleted: boolean }) => (
+  <QueryProvider>
+    <UiProviders themePreference="system">
+      <AuthStack isAccountDeleted={isAccountDeleted} />
+    </UiProviders>
+  </QueryProvider>
+);
 
 const DeletedAccountRoot = ({ session }: { session: Session }) => {
   const services = useServices();
@@ -32,10 +25,33 @@ const DeletedAccountRoot = ({ session }: { session: Session }) => {
   return <OpenGate open={eraseAccount}>{() => null}</OpenGate>;
 };
 
+/**
+ * Clears when no account is signed in, and when one replaces another after a 401. Never on
+ * unmount, because Android destroys the activity while the reminders must stay.
+ */
+const useAccountTraceCleanup = (userId: string | null): void => {
+  const services = useServices();
+  const previousUserId = useRef(userId);
+  useEffect(() => {
+    const isReplaced = previousUserId.current !== null && previousUserId.current !== userId;
+    previousUserId.current = userId;
+    if (userId === null || isReplaced) {
+      clearAccountTraces(services).catch(error => logError('clearing account traces', error));
+    }
+  }, [services, userId]);
+};
+
 const SessionSwitch = () => {
   const session = useSession();
+  useAccountTraceCleanup(session?.userId ?? null);
+  // Outlives the session, so that Welcome can confirm the deletion.
+  const [isAccountDeleted, setIsAccountDeleted] = useState(false);
+  if (session && session.isAccountDeleted !== isAccountDeleted) {
+    setIsAccountDeleted(session.isAccountDeleted);
+  }
+
   if (!session) {
-    return <SignedOutRoot />;
+    return <SignedOutRoot isAccountDeleted={isAccountDeleted} />;
   }
   return session.isAccountDeleted ? (
     <DeletedAccountRoot session={session} />

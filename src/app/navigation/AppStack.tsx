@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { PROFILE_SCREENS } from './profileScreens';
 import { Tabs } from './Tabs';
 import { useStackOptions } from './useStackOptions';
+import { useSignedInLinkNotice } from '../../features/auth/useSignedInLinkNotice';
 import { ReminderSettingsScreen } from '../../screens/doses/ReminderSettingsScreen';
 import { ScheduledDoseScreen } from '../../screens/doses/ScheduledDoseScreen';
 import { UnscheduledDoseScreen } from '../../screens/doses/UnscheduledDoseScreen';
@@ -18,16 +18,26 @@ import { ArchivedMedicationsScreen } from '../../screens/medications/ArchivedMed
 import { DoseHistoryScreen } from '../../screens/medications/DoseHistoryScreen';
 import { DoseStepsScreen } from '../../screens/medications/DoseStepsScreen';
 import { MedicationEditScreen } from '../../screens/medications/MedicationEditScreen';
+import { AboutScreen } from '../../screens/profile/AboutScreen';
+import { ChangeEmailScreen } from '../../screens/profile/ChangeEmailScreen';
+import { ChangePasswordScreen } from '../../screens/profile/ChangePasswordScreen';
+import { ConfirmEmailScreen } from '../../screens/profile/ConfirmEmailScreen';
+import { ConfirmPasswordScreen } from '../../screens/profile/ConfirmPasswordScreen';
+import { DeleteAccountScreen } from '../../screens/profile/DeleteAccountScreen';
+import { ExportScreen } from '../../screens/profile/ExportScreen';
+import { FeedbackScreen } from '../../screens/profile/FeedbackScreen';
+import { PersonalDetailsScreen } from '../../screens/profile/PersonalDetailsScreen';
+import { SignedInDevicesScreen } from '../../screens/profile/SignedInDevicesScreen';
 import { ReportPreviewScreen } from '../../screens/report/ReportPreviewScreen';
 import { ShareReportScreen } from '../../screens/report/ShareReportScreen';
 import { SyncStatusScreen } from '../../screens/sync/SyncStatusScreen';
-import type { ProfileParamList } from '../../shared/navigation/profileRoutes';
 import type { AppParamList } from '../../shared/navigation/routes';
 
 const Stack = createNativeStackNavigator<AppParamList>();
 
 export const AppStack = () => {
   const options = useStackOptions();
+  useSignedInLinkNotice();
   return (
     <Stack.Navigator screenOptions={options.pushed}>
       <Stack.Screen name="Tabs" component={Tabs} />
@@ -45,9 +55,16 @@ export const AppStack = () => {
       <Stack.Screen name="WebPage" component={WebPageScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
-      {Object.entries(PROFILE_SCREENS).map(([name, component]) => (
-        <Stack.Screen key={name} name={name as keyof ProfileParamList} component={component} />
-      ))}
+      <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+      <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="ConfirmPassword" component={ConfirmPasswordScreen} />
+      <Stack.Screen name="SignedInDevices" component={SignedInDevicesScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Group screenOptions={options.modal}>
         <Stack.Screen name="LogEvent" component={LogEventScreen} />
         <Stack.Screen name="SeizureTimer" component={SeizureTimerScreen} />

@@ -6,7 +6,6 @@ import { RejectedRecordsError } from '../../features/sync/syncEngine';
 import { useSync } from '../../features/sync/useSync';
 import { ApiError } from '../../shared/api/ApiError';
 import { describeApiError } from '../../shared/api/describeApiError';
-import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Notice } from '../../shared/ui/Notice';
 import { ProgressBar } from '../../shared/ui/ProgressBar';
@@ -14,7 +13,7 @@ import { ProgressBar } from '../../shared/ui/ProgressBar';
 /** The export's progress or outcome, with the button for what to do next. */
 export const ExportActions = () => {
   const { t } = useTranslation(['profile', 'common']);
-  const { syncNow, failedCount } = useSync();
+  const { syncNow } = useSync();
   const { state, startExport, shareFile } = useExport();
 
   if (state.status === 'idle') {
@@ -57,7 +56,7 @@ export const ExportActions = () => {
           isAlert
           tone="warning"
           icon="triangle-alert"
-          message={t('export.rejected', { count: failedCount })}
+          message={t('export.rejected', { count: state.error.failedCount })}
         />
         <Button label={t('export.startAnyway')} onPress={() => startExport(async () => {})} />
       </>
