@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { startFeedbackDelivery } from '../features/profile/feedbackDelivery';
 import { startReminders } from '../features/reminders/startReminders';
 import { useDatabase } from '../shared/database/databaseHooks';
 import { useServices } from '../shared/services/servicesContext';
@@ -10,4 +11,5 @@ export const useAccountReactions = (): void => {
   const database = useDatabase();
 
   useEffect(() => startReminders(services, database), [services, database]);
+  useEffect(() => startFeedbackDelivery(services, database), [services, database]);
 };
