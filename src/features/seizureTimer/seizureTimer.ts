@@ -11,6 +11,9 @@ export const RUNNING_TIMER: Setting<SeizureTimer | null> = {
   defaultValue: null,
 };
 
+/** Applies while the profile cannot be read. */
+export const DEFAULT_ALERT_THRESHOLD_SEC = 300;
+
 /** How long after its alert a timer is more likely forgotten than still timing a seizure. */
 const LEFT_RUNNING_AFTER_ALERT_SEC = 10 * 60;
 

@@ -33,7 +33,7 @@ export const LogAnotherRow = ({ seizureType }: LogAnotherRowProps) => {
     <ListRow
       leading={<Badge tone="accent" icon="repeat" />}
       title={t('recent.logAnother')}
-      subtitle={t('recent.logAnotherHint', { title })}
+      subtitle={t('recent.logAnotherHint', { title: title.toLowerCase() })}
       endIcon="plus"
       onPress={logWithUndo}
     />

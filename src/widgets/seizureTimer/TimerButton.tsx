@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { formatStopwatch, RUNNING_TIMER } from '../../features/seizureTimer/seizureTimer';
+import { useReopenTimer } from '../../features/seizureTimer/timerHooks';
 import { useElapsedSec } from '../../features/seizureTimer/useElapsedSec';
 import { useSetting } from '../../shared/database/databaseHooks';
 import { Button } from '../../shared/ui/Button';
@@ -33,6 +34,7 @@ const RunningTimerButton = ({ startTime, style }: TimerButtonProps & { startTime
 export const TimerButton = ({ style }: TimerButtonProps) => {
   const { t } = useTranslation('timer');
   const timer = useSetting(RUNNING_TIMER);
+  useReopenTimer();
   return timer ? (
     <RunningTimerButton startTime={timer.startTime} style={style} />
   ) : (

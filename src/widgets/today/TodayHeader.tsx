@@ -31,7 +31,7 @@ export const TodayHeader = () => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { now, timezone, today } = useNow();
-  const name = useProfile().data?.displayName;
+  const firstName = useProfile().data?.displayName.split(' ')[0];
   const summary = useEventSummary().data;
   const isRestoring = useSetting(IS_RESTORING);
   const greeting = t(`greetings.${getDayPeriod(getTimeOfDay(now, timezone))}`);
@@ -51,7 +51,7 @@ export const TodayHeader = () => {
             numberOfLines={2}
             maxFontSizeMultiplier={1.3}
           >
-            {name ? t('namedGreeting', { greeting, name }) : greeting}
+            {firstName ? t('namedGreeting', { greeting, name: firstName }) : greeting}
           </AppText>
         </View>
         <IconButton

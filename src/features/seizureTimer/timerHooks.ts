@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { Vibration } from 'react-native';
+
+import { createTimer, RUNNING_TIMER, type SeizureTimer } from './seizureTimer';
+import { startTimer } from './timerActions';
+import { TIMER_NOTIFICATION_ID } from './timerAlert';
+import { useDatabase } from '../../shared/database/databaseHooks';
+import { readSetting } from '../../shared/database/settings';
+import { logError } from '../../shared/lib/logError';
+import { useServices } from '../../shared/services/servicesContext';
+
+/** Android alternates delays and pulses. iOS reads each value as a delay before a pulse. */
+const ALERT_VIBRATION_PATTERN_MS = [0, 700, 300, 700, 300, 700];
+
+/**
+ * Resumes the stored timer or starts one. When the write fails, the timer runs from memory, so
+ * that a full disk does not take away the time and the first aid.
+ */
+export const useStartedTimer = (): { timer: SeizureTimer | undefined; isStored: boolean } => {
+  const { clock } = useServices();
+  const database = useDatabase();
+  // Not `useDatabaseAction`, whose error toast would cover the call button.
+  const { mutate, data, isError, variables } = useMutation({
+    mutationFn: (newTimer: SeizureTimer) => startTimer(database, newTimer),
+    onError: error => logError('storing the seizure timer', error),
+  });
+  useEffect(() => mutate(createTimer(clock)), [mutate, clock]);
+  return { timer: isError ? variables : data, isStored: !isError };
+};
+
+/** Opens the timer screen for a running timer, at launch and on a tap of its notification. */
+export const useReopenTimer = (): void => {
+  const { notifier } = useServices();
+  const database = useDatabase();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    const openRunningTimer = async (): Promise<void> => {
+      if (await database.read(reader => readSetting(reader, RUNNING_TIMER))) {
+        navigation.navigate('SeizureTimer', undefined, { pop: true });
+      }
+    };
+    openRunningTimer().catch(error => logError('reopening the seizure timer', error));
+    return notifier.onAction(async ({ notificationId, actionId }) => {
+      if (notificationId === TIMER_NOTIFICATION_ID && actionId === 'open') {
+        await openRunningTimer();
+      }
+    });
+  }, [database, navigation, notifier]);
+};
+
+export const useKeepAwake = (): void => {
+  const { deviceInfo } = useServices();
+  useEffect(() => {
+    deviceInfo.setKeepAwake(true);
+    return () => deviceInfo.setKeepAwake(false);
+  }, [deviceInfo]);
+};
+
+/** Vibrates once each time `isAlerting` becomes true. */
+export const useAlertVibration = (isAlerting: boolean): void =>
+  useEffect(() => {
+    if (isAlerting) {
+      Vibration.vibrate(ALERT_VIBRATION_PATTERN_MS);
+    }
+  }, [isAlerting]);
