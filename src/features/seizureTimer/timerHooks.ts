@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { Vibration } from 'react-native';
+import { AppState, Vibration } from 'react-native';
 
 import { createTimer, RUNNING_TIMER, type SeizureTimer } from './seizureTimer';
 import { startTimer } from './timerActions';
-import { TIMER_NOTIFICATION_ID } from './timerAlert';
 import { useDatabase } from '../../shared/database/databaseHooks';
 import { readSetting } from '../../shared/database/settings';
 import { logError } from '../../shared/lib/logError';
@@ -30,25 +29,30 @@ export const useStartedTimer = (): { timer: SeizureTimer | undefined; isStored: 
   return { timer: isError ? variables : data, isStored: !isError };
 };
 
-/** Opens the timer screen for a running timer, at launch and on a tap of its notification. */
+/** Opens the timer screen for a running timer when the app launches or returns to the front. */
 export const useReopenTimer = (): void => {
-  const { notifier } = useServices();
   const database = useDatabase();
   const navigation = useNavigation();
 
   useEffect(() => {
-    const openRunningTimer = async (): Promise<void> => {
-      if (await database.read(reader => readSetting(reader, RUNNING_TIMER))) {
-        navigation.navigate('SeizureTimer', undefined, { pop: true });
-      }
-    };
-    openRunningTimer().catch(error => logError('reopening the seizure timer', error));
-    return notifier.onAction(async ({ notificationId, actionId }) => {
-      if (notificationId === TIMER_NOTIFICATION_ID && actionId === 'open') {
-        await openRunningTimer();
+    const openRunningTimer = (): Promise<void> =>
+      database
+        .read(reader => readSetting(reader, RUNNING_TIMER))
+        .then(timer => {
+          if (timer) {
+            navigation.navigate('SeizureTimer');
+          }
+        })
+        .catch(error => logError('reopening the seizure timer', error));
+
+    openRunningTimer();
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        openRunningTimer();
       }
     });
-  }, [database, navigation, notifier]);
+    return () => subscription.remove();
+  }, [database, navigation]);
 };
 
 export const useKeepAwake = (): void => {
