@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import { openLocalAccount } from './localAccount';
 import { AppStack } from './navigation/AppStack';
@@ -9,9 +10,11 @@ import { UiProviders } from './UiProviders';
 import { useAccountReactions } from './useAccountReactions';
 import { SyncProvider } from '../features/sync/SyncProvider';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
+import { RecoveryScreen } from '../screens/startup/RecoveryScreen';
 import { SplashScreen } from '../screens/startup/SplashScreen';
 import { DatabaseProvider, useSetting } from '../shared/database/databaseHooks';
 import { IS_ONBOARDING_PENDING, THEME_PREFERENCE } from '../shared/database/sharedSettings';
+import { logError } from '../shared/lib/logError';
 import { useServices } from '../shared/services/servicesContext';
 import type { Session } from '../shared/session/sessionStore';
 
@@ -27,10 +30,20 @@ const AccountScreens = ({ session }: AccountRootProps) => {
   }
   const isSignedIn = session.token !== null;
   return (
-    <UiProviders key={String(isSignedIn)} themePreference={themePreference}>
-      {!isSignedIn && <AuthStack />}
-      {isSignedIn && (isOnboardingPending ? <OnboardingScreen /> : <AppStack />)}
-    </UiProviders>
+    <ErrorBoundary
+      key={String(isSignedIn)}
+      onError={error => logError('rendering', error)}
+      fallbackRender={({ resetErrorBoundary }) => (
+        <UiProviders themePreference={themePreference}>
+          <RecoveryScreen onRestart={resetErrorBoundary} />
+        </UiProviders>
+      )}
+    >
+      <UiProviders themePreference={themePreference}>
+        {!isSignedIn && <AuthStack />}
+        {isSignedIn && (isOnboardingPending ? <OnboardingScreen /> : <AppStack />)}
+      </UiProviders>
+    </ErrorBoundary>
   );
 };
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { startFeedbackDelivery } from '../features/profile/feedbackDelivery';
 import { startReminders } from '../features/reminders/startReminders';
+import { startTimerAlert } from '../features/seizureTimer/timerAlert';
 import { useDatabase } from '../shared/database/databaseHooks';
 import { useServices } from '../shared/services/servicesContext';
 
@@ -11,5 +12,6 @@ export const useAccountReactions = (): void => {
   const database = useDatabase();
 
   useEffect(() => startReminders(services, database), [services, database]);
+  useEffect(() => startTimerAlert(services, database), [services, database]);
   useEffect(() => startFeedbackDelivery(services, database), [services, database]);
 };
