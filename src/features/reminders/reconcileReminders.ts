@@ -1,8 +1,9 @@
-import { readExpectedNotifications } from './expectedNotifications';
+import { readExpectedNotifications, saveNoticeTimes } from './expectedNotifications';
 import { listNotificationChanges } from './notificationChanges';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import { createSerialTask } from '../../shared/lib/createSerialTask';
 import type { Services } from '../../shared/services/Services';
+import { readClock } from '../../shared/services/useNow';
 import { openSessionStore } from '../../shared/session/sessionStore';
 
 export type ReminderServices = Pick<Services, 'clock' | 'notifier' | 'secretStore'>;
@@ -25,10 +26,11 @@ const applyExpectedNotifications = async (
   const displayed = await notifier.getDisplayedNotifications();
   const hasExactAlarms = await notifier.canScheduleExactAlarms();
   // The clock is read last, so that a notification delivered meanwhile is not scheduled again.
-  const now = clock.getTime();
-  const timezone = clock.getTimezone();
-  const expected = await readExpectedNotifications(database, { now, timezone, hasExactAlarms });
-  const changes = listNotificationChanges({ expected, scheduled, displayed }, now);
+  const phone = { ...readClock(clock), hasExactAlarms, accountId: database.userId };
+  const { notifications: expected, notices } = await database.read(reader =>
+    readExpectedNotifications(reader, phone),
+  );
+  const changes = listNotificationChanges({ expected, scheduled, displayed }, phone.now);
 
   // Cancelling first keeps the pending count under the platform's limit.
   for (const id of changes.idsToCancel) {
@@ -40,6 +42,7 @@ const applyExpectedNotifications = async (
       await notifier.schedule(id, at, actions, content);
     }
   }
+  await saveNoticeTimes(database, notices);
 };
 
 const tasksByDatabase = new WeakMap<AccountDatabase, () => Promise<void>>();

@@ -1,1 +1,68 @@
-export const TodayDoses = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { getTodayRange, listTodayDoses } from '../../domain/todayDoses';
+import { useDoseRecords } from '../../features/doses/doseQueries';
+import { useNow } from '../../shared/services/useNow';
+import { Button } from '../../shared/ui/Button';
+import { Card } from '../../shared/ui/Card';
+import { EmptyState } from '../../shared/ui/EmptyState';
+import { QueryView } from '../../shared/ui/QueryView';
+import { Section } from '../../shared/ui/Section';
+import { DoseList } from '../doses/DoseList';
+import { RestoringDoses } from '../doses/DosePlaceholders';
+import { DataAgeNotice } from '../sync/DataAgeNotice';
+
+const NoMedications = ({ isFirst }: { isFirst: boolean }) => {
+  const { t } = useTranslation('doses');
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <EmptyState icon="pill" message={t('today.emptyMessage')}>
+        <Button
+          icon="plus"
+          label={t(isFirst ? 'today.addFirstMedication' : 'today.addMedication')}
+          onPress={() => navigation.navigate('MedicationEdit')}
+        />
+      </EmptyState>
+    </Card>
+  );
+};
+
+export const TodayDoses = () => {
+  const { t } = useTranslation('doses');
+  const clock = useNow();
+  const query = useDoseRecords(getTodayRange(clock.today));
+  const doses =
+    query.isSuccess && !query.data.isRestoring
+      ? listTodayDoses(query.data, clock.now, clock.timezone)
+      : [];
+  const takenCount = doses.filter(dose => dose.status === 'taken').length;
+
+  return (
+    <Section
+      title={t('today.title')}
+      detail={
+        doses.length > 0 ? t('today.progress', { takenCount, total: doses.length }) : undefined
+      }
+    >
+      <QueryView query={query}>
+        {({ plan, isRestoring }) => {
+          const medications = plan.medications.filter(medication => !medication.archived);
+          if (isRestoring) {
+            return <RestoringDoses />;
+          }
+          if (medications.length === 0 && doses.length === 0) {
+            return <NoMedications isFirst={plan.medications.length === 0} />;
+          }
+          return (
+            <>
+              <DataAgeNotice />
+              <DoseList doses={doses} medications={medications} clock={clock} />
+            </>
+          );
+        }}
+      </QueryView>
+    </Section>
+  );
+};

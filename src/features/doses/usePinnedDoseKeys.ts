@@ -1,0 +1,31 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { type Dose, isDoseOpen } from '../../domain/doses';
+
+const NO_KEYS: ReadonlySet<string> = new Set();
+
+/** The keys of the doses that have been open since the user last came to the screen. */
+export const usePinnedDoseKeys = (doses: Dose[]): ReadonlySet<string> => {
+  const [pinnedKeys, setPinnedKeys] = useState(NO_KEYS);
+
+  useFocusEffect(
+    useCallback(() => {
+      const clearKeys = (): void => setPinnedKeys(NO_KEYS);
+      clearKeys();
+      const subscription = AppState.addEventListener('change', state => {
+        if (state === 'background') {
+          clearKeys();
+        }
+      });
+      return () => subscription.remove();
+    }, []),
+  );
+
+  const openKeys = doses.filter(isDoseOpen).map(dose => dose.key);
+  if (openKeys.some(key => !pinnedKeys.has(key))) {
+    setPinnedKeys(new Set([...pinnedKeys, ...openKeys]));
+  }
+  return pinnedKeys;
+};
