@@ -60,7 +60,7 @@ const createTableRoutes = (table: SyncedTable): Routes => ({
 export const SYNC_ROUTES: Routes = Object.assign(
   {
     'GET /sync': requireSession(({ state }, { account }) =>
-      createResponse({
+      createResponse<ServerStatus>({
         cursors: getCursors(account),
         deviceCount: listSessions(state, account).length,
       }),

@@ -1,10 +1,12 @@
 import { readChangeCounts } from './pendingChanges';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
+import { HAS_OTHER_DEVICE } from './syncSettings';
 import type { ServerStatus } from './wireTypes';
 import { ApiError } from '../../shared/api/ApiError';
 import { type ApiServices, sendRequest } from '../../shared/api/sendRequest';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
+import { readSetting, writeSetting } from '../../shared/database/settings';
 import { createSerialTask } from '../../shared/lib/createSerialTask';
 import { createStore, type Store } from '../../shared/lib/createStore';
 import { logError } from '../../shared/lib/logError';
@@ -12,10 +14,12 @@ import type { Services } from '../../shared/services/Services';
 
 export type SyncServices = ApiServices & Pick<Services, 'clock' | 'networkMonitor'>;
 
+/** `storage` is a failure on the phone, such as a full disk. */
+export type SyncFailure = 'unreachable' | 'server' | 'storage';
+
 export type SyncActivity = {
-  isSyncing: boolean;
-  /** Why the last run failed. `storage` is a failure on the phone, such as a full disk. */
-  failure: 'unreachable' | 'server' | 'storage' | null;
+  /** Why the last run failed. */
+  failure: SyncFailure | null;
   /** How far the phone's clock is ahead of the server's. Null until the server has answered. */
   clockOffsetMs: number | null;
 };
@@ -35,16 +39,22 @@ export class RejectedRecordsError extends Error {
   }
 }
 
-const getFailure = (error: unknown): SyncActivity['failure'] => {
+const getFailure = (error: unknown): SyncFailure => {
   if (error instanceof ApiError) {
     return error.kind === 'unreachable' ? 'unreachable' : 'server';
   }
   return 'storage';
 };
 
+const storeHasOtherDevice = (database: AccountDatabase, hasOtherDevice: boolean): Promise<void> =>
+  database.write(async transaction => {
+    if (hasOtherDevice !== (await readSetting(transaction, HAS_OTHER_DEVICE))) {
+      await writeSetting(transaction, HAS_OTHER_DEVICE, hasOtherDevice);
+    }
+  });
+
 const createSyncEngine = (services: SyncServices, database: AccountDatabase): SyncEngine => {
   const activity = createStore<SyncActivity>({
-    isSyncing: false,
     failure: null,
     clockOffsetMs: null,
   });
@@ -56,6 +66,7 @@ const createSyncEngine = (services: SyncServices, database: AccountDatabase): Sy
     const now = services.clock.getTime();
     const serverTime = Date.parse(String(response.headers.date));
     updateActivity({ clockOffsetMs: Number.isNaN(serverTime) ? null : now - serverTime });
+    await storeHasOtherDevice(database, response.data.deviceCount > 1);
     await pullChanges(services, database, response.data.cursors, now);
   };
 
@@ -76,15 +87,14 @@ const createSyncEngine = (services: SyncServices, database: AccountDatabase): Sy
   };
 
   const runSync = createSerialTask(async () => {
-    updateActivity({ isSyncing: true });
     try {
       await exchangeChanges();
-      updateActivity({ isSyncing: false, failure: null });
+      updateActivity({ failure: null });
     } catch (error) {
       if (!(error instanceof ApiError)) {
         logError('sync', error);
       }
-      updateActivity({ isSyncing: false, failure: getFailure(error) });
+      updateActivity({ failure: getFailure(error) });
       throw error;
     }
   });
