@@ -1,5 +1,5 @@
-import isEqual from 'fast-deep-equal';
 import fc from 'fast-check';
+import isEqual from 'fast-deep-equal';
 import assert from 'node:assert/strict';
 
 import { createRecordPool } from './recordPool';
@@ -146,7 +146,9 @@ const createSimulation = async (target: ServerTarget) => {
     const serverVersions = await fetchServerVersions(client);
     assertNewestVersions(serverVersions);
     for (const device of devices) {
-      await (await device.getDatabase()).read(async reader => {
+      await (
+        await device.getDatabase()
+      ).read(async reader => {
         assert.deepEqual(await readDeviceVersions(reader), serverVersions);
         assert.deepEqual(await readChangeCounts(reader), { pendingCount: 0, failedCount: 0 });
         for (const localDate of takenDates) {
