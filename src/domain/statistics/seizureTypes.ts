@@ -6,7 +6,7 @@ import {
   type FrequencyComparison,
 } from './frequency';
 import type { Period, Seizure } from './period';
-import { sortBy } from '../collections';
+import { groupBy, sortBy } from '../collections';
 import { isInRange } from '../dates';
 import type { LocalDate, SeizureType } from '../records';
 
@@ -25,15 +25,21 @@ export const countAuras = (period: Period): number =>
   period.events.filter(event => event.kind === 'aura').length;
 
 /** Most frequent first. A type that occurred only in the period before is listed too. */
-export const summarizeSeizureTypes = (period: Period): SeizureTypeSummary[] => {
+export const listSeizureTypes = (period: Period): (SeizureType | null)[] => {
   const { seizures, earlierSeizures, previousRange } = period;
-  const previousSeizures = previousRange
-    ? earlierSeizures.filter(seizure => isInRange(seizure.date, previousRange))
-    : [];
-  const seizureTypes = new Set(
-    [...seizures, ...previousSeizures].map(seizure => seizure.seizureType),
+  const seizuresByType = groupBy(seizures, seizure => seizure.seizureType);
+  const previousTypes = earlierSeizures
+    .filter(seizure => previousRange !== null && isInRange(seizure.date, previousRange))
+    .map(seizure => seizure.seizureType);
+  return sortBy(
+    [...new Set([...seizuresByType.keys(), ...previousTypes])],
+    seizureType => -countSeizures(seizuresByType.get(seizureType) ?? []),
   );
-  const summaries = [...seizureTypes].map(seizureType => {
+};
+
+/** In the order of `listSeizureTypes`. */
+export const summarizeSeizureTypes = (period: Period): SeizureTypeSummary[] =>
+  listSeizureTypes(period).map(seizureType => {
     const typePeriod = filterBySeizureType(period, seizureType);
     return {
       ...compareFrequency(typePeriod),
@@ -43,5 +49,3 @@ export const summarizeSeizureTypes = (period: Period): SeizureTypeSummary[] => {
       lastDate: typePeriod.seizures.at(-1)?.date ?? null,
     };
   });
-  return sortBy(summaries, summary => -summary.current.seizureCount);
-};

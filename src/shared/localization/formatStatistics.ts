@@ -33,7 +33,7 @@ export const formatChangePercent = (percent: number): string => {
 export const formatDateRange = ({ from, to }: DateRange, today: LocalDate): string =>
   from === to
     ? formatNearDate(from, today)
-    : i18next.t('insights:formats.dateRange', {
+    : i18next.t('insights:formats.range', {
         from: formatNearDate(from, today),
         to: formatNearDate(to, today),
       });

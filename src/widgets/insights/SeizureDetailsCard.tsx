@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { InsightCard } from './InsightCard';
+import { ValueRow } from './ValueRow';
+import type { Insights } from '../../domain/statistics/insights';
+import { describeDurations } from '../../features/insights/summaries';
+import { formatDuration } from '../../shared/localization/formatValues';
+
+type SeizureDetailsCardProps = { insights: Insights };
+
+export const SeizureDetailsCard = ({ insights }: SeizureDetailsCardProps) => {
+  const { t } = useTranslation('insights');
+  const { durations, fromSleepCount, auraCount, emergencyDoseCount } = insights;
+
+  return (
+    <InsightCard title={t('details.title')} summary={describeDurations(durations)}>
+      {durations && (
+        <>
+          <ValueRow label={t('details.median')} value={formatDuration(durations.medianSec)} />
+          <ValueRow label={t('details.long')} value={String(durations.longCount)} />
+        </>
+      )}
+      <ValueRow label={t('details.fromSleep')} value={String(fromSleepCount)} />
+      <ValueRow label={t('details.emergencyDoses')} value={String(emergencyDoseCount)} />
+      <ValueRow label={t('details.auras')} value={String(auraCount)} />
+    </InsightCard>
+  );
+};

@@ -1,0 +1,145 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { ChangeLines, ChartLegend, MARKER_SIZE } from './ChartMarkers';
+import type { LocalDate } from '../../domain/records';
+import type { WeekCount } from '../../domain/statistics/weeks';
+import {
+  AXIS_SECTION_COUNT,
+  type ChangeMarker,
+  getAxisStep,
+} from '../../features/insights/chartLayout';
+import { describeWeeks } from '../../features/insights/summaries';
+import { formatNearDate } from '../../shared/localization/formatDates';
+import { type Tone, TONE_COLORS } from '../../shared/theme/colors';
+import { SPACING } from '../../shared/theme/metrics';
+import { useTheme } from '../../shared/theme/ThemeProvider';
+import { AppText } from '../../shared/ui/AppText';
+
+const AXIS_FONT_SIZE = 12;
+const MAX_BAR_WIDTH = 36;
+const BAR_WIDTH_FRACTION = 0.68;
+/** The space that gifted-charts leaves above the top rule. */
+const TOP_PADDING = 10;
+
+type AxisTextProps = { text: string; align: 'left' | 'center' | 'right' };
+
+// The chart has a text alternative, so its axes keep their size under large text.
+const AxisText = ({ text, align }: AxisTextProps) => (
+  <AppText
+    variant="caption"
+    maxFontSizeMultiplier={1}
+    style={[styles.axisText, { textAlign: align }]}
+  >
+    {text}
+  </AppText>
+);
+
+type WeeklyChartProps = {
+  title: string;
+  /** At least one. */
+  weeks: WeekCount[];
+  today: LocalDate;
+  tone: Tone;
+  height: number;
+  markers?: ChangeMarker[];
+};
+
+export const WeeklyChart = ({
+  title,
+  weeks,
+  today,
+  tone,
+  height,
+  markers = [],
+}: WeeklyChartProps) => {
+  const { colors } = useTheme();
+  const [plotWidth, setPlotWidth] = useState(0);
+  const barColor = colors[TONE_COLORS[tone].foreground];
+  const partialBarStyle = {
+    frontColor: colors[TONE_COLORS[tone].background],
+    barBorderWidth: 1.5,
+    barBorderColor: barColor,
+  };
+  const step = getAxisStep(Math.max(...weeks.map(week => week.count)));
+  const maxValue = step * AXIS_SECTION_COUNT;
+  const weekWidth = plotWidth / weeks.length;
+  const barWidth = Math.min(MAX_BAR_WIDTH, weekWidth * BAR_WIDTH_FRACTION);
+  const spacing = weekWidth - barWidth;
+  const middleWeek = weeks[Math.floor(weeks.length / 2)];
+
+  return (
+    <View style={styles.chart}>
+      <View accessible role="img" aria-label={describeWeeks(title, weeks, today)}>
+        <View aria-hidden style={[styles.axes, markers.length > 0 && styles.markerSpace]}>
+          <View style={[styles.countAxis, { height: height + 2 * TOP_PADDING }]}>
+            {[maxValue, step, 0].map(count => (
+              <View key={count} style={styles.countLabel}>
+                <AxisText text={String(count)} align="right" />
+              </View>
+            ))}
+          </View>
+          <View
+            style={styles.plot}
+            onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
+          >
+            <View style={[styles.bars, { height: height + TOP_PADDING + SPACING.xs }]}>
+              {plotWidth > 0 && (
+                <BarChart
+                  data={weeks.map(({ count, isPartial }) => ({
+                    value: count,
+                    ...(isPartial && count > 0 && partialBarStyle),
+                  }))}
+                  width={plotWidth}
+                  height={height}
+                  maxValue={maxValue}
+                  noOfSections={AXIS_SECTION_COUNT}
+                  barWidth={barWidth}
+                  spacing={spacing}
+                  initialSpacing={spacing / 2}
+                  endSpacing={0}
+                  barBorderRadius={Math.min(6, barWidth / 3)}
+                  frontColor={barColor}
+                  rulesType="solid"
+                  rulesColor={colors.track}
+                  xAxisColor={colors.track}
+                  yAxisThickness={0}
+                  yAxisLabelWidth={0}
+                  hideYAxisText
+                  disablePress
+                  disableScroll
+                />
+              )}
+            </View>
+            <ChangeLines markers={markers} width={plotWidth} height={height + TOP_PADDING} />
+            <View style={styles.dateAxis}>
+              <AxisText text={formatNearDate(weeks[0].range.from, today)} align="left" />
+              {weeks.length > 2 && (
+                <AxisText text={formatNearDate(middleWeek.range.from, today)} align="center" />
+              )}
+              <AxisText text={formatNearDate(today, today)} align="right" />
+            </View>
+          </View>
+        </View>
+      </View>
+      <ChartLegend
+        markers={markers}
+        today={today}
+        partialWeekTone={weeks.some(week => week.isPartial && week.count > 0) ? tone : null}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.sm },
+  axes: { flexDirection: 'row', gap: SPACING.sm },
+  markerSpace: { paddingTop: MARKER_SIZE },
+  countAxis: { justifyContent: 'space-between' },
+  countLabel: { flexDirection: 'row', alignItems: 'center', height: 2 * TOP_PADDING },
+  plot: { flex: 1 },
+  bars: { overflow: 'hidden', pointerEvents: 'none' },
+  dateAxis: { flexDirection: 'row' },
+  axisText: { flexGrow: 1, fontSize: AXIS_FONT_SIZE },
+});
