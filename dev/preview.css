@@ -73,3 +73,22 @@ body {
   color: #1d1a49;
   font-size: 16px;
 }
+
+.web-page {
+  flex: 1;
+  border: none;
+}
+
+.web-page-link {
+  margin: 20px;
+  padding: 20px;
+  border-radius: 24px;
+  background: #f1f0f9;
+  color: #1d1a49;
+  overflow-wrap: anywhere;
+}
+
+/* Gives the element that the safe-area library measures a phone's status bar and home bar. */
+body > div[style*='safe-area-inset'] {
+  padding: 44px 0 20px !important;
+}

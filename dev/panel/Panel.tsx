@@ -4,6 +4,7 @@ import { AccountSection } from './AccountSection';
 import { ClockSection } from './ClockSection';
 import { MailSection } from './MailSection';
 import { NetworkSection } from './NetworkSection';
+import { NotificationsSection } from './NotificationsSection';
 import type { SectionProps } from './PanelSection';
 import { SharedItemsSection } from './SharedItemsSection';
 
@@ -13,6 +14,7 @@ export const Panel = (props: SectionProps) => (
     <AccountSection {...props} />
     <ClockSection {...props} />
     <NetworkSection {...props} />
+    <NotificationsSection {...props} />
     <MailSection {...props} />
     <SharedItemsSection {...props} />
   </>

@@ -1,5 +1,6 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { ArticleCategory } from '../../domain/articles';
 import type {
   DoseLogStatus,
   EventKind,
@@ -169,7 +170,7 @@ export const articles = sqliteTable('articles', {
   id: text().primaryKey(),
   position: integer().notNull(),
   title: text().notNull(),
-  category: text().notNull(),
+  category: text().$type<ArticleCategory>().notNull(),
   summary: text().notNull(),
   url: text().notNull(),
   sourceName: text().notNull(),
