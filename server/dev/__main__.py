@@ -74,10 +74,10 @@ def run_mail() -> None:
 @cli.command("storage")
 def run_storage() -> None:
     """Serve S3 on STORAGE_PORT."""
-    from dev.storage_server import create_storage_server
+    from dev.storage_server import create_bucket, create_storage_server
 
-    port = get_free_port("STORAGE_PORT")
-    create_storage_server(port, os.environ["STORAGE_BUCKET"]).serve_forever()
+    create_bucket(os.environ["STORAGE_BUCKET"])
+    create_storage_server(get_free_port("STORAGE_PORT")).serve_forever()
 
 
 @cli.command("openapi")

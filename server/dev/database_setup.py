@@ -37,7 +37,7 @@ def connect_to_maintenance_database(url: URL) -> Connection:
         url.set(database="postgres"),
         poolclass=NullPool,
         isolation_level="AUTOCOMMIT",
-        connect_args={"connect_timeout": 3},
+        connect_args={"connect_timeout": 3, "client_encoding": "utf8"},
     ).connect()
 
 

@@ -8,6 +8,9 @@ from werkzeug.serving import BaseWSGIServer, make_server
 from dev.environment import HOST
 
 
-def create_storage_server(port: int, bucket: str) -> BaseWSGIServer:
-    s3_backends[DEFAULT_ACCOUNT_ID]["aws"].create_bucket(bucket, "us-east-1")
+def create_bucket(name: str) -> None:
+    s3_backends[DEFAULT_ACCOUNT_ID]["aws"].create_bucket(name, "us-east-1")
+
+
+def create_storage_server(port: int) -> BaseWSGIServer:
     return make_server(HOST, port, create_backend_app("s3"), threaded=True)

@@ -37,7 +37,7 @@ def init_celery(app: Flask) -> None:
         task_publish_retry_policy={"max_retries": 1},
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
-        worker_cancel_long_running_tasks_on_connection_loss=False,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         beat_scheduler="celery.beat:Scheduler",
     )
     celery.set_default()

@@ -57,6 +57,8 @@ def build_logging_config() -> dict[str, Any]:
             "gunicorn.error": {"level": "INFO", "propagate": True},
             # Access lines hold client addresses. `register_request_logging` replaces them.
             "gunicorn.access": {"level": "WARNING"},
+            "engineio": {"level": "WARNING"},
+            "socketio": {"level": "WARNING"},
             "flask-limiter": {"level": "WARNING"},
             # These messages quote exceptions. `evenwave.jobs` logs task outcomes instead.
             "celery.app.trace": {"handlers": [], "propagate": False, "level": sys.maxsize},
@@ -66,6 +68,7 @@ def build_logging_config() -> dict[str, Any]:
 
 def configure_logging() -> None:
     logging.config.dictConfig(build_logging_config())
+    logging.captureWarnings(True)
     structlog.configure(
         processors=[structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
         logger_factory=structlog.stdlib.LoggerFactory(),

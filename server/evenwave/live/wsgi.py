@@ -1,5 +1,7 @@
 """Entry point of the live-update process, which runs on gunicorn's gevent worker."""
 
+import logging
+
 from flask_socketio import ConnectionRefusedError, SocketIO, join_room
 
 from evenwave.auth.sessions import authenticate_token
@@ -16,6 +18,8 @@ socketio = SocketIO(
     # The credential is a token and not a cookie, so another origin gains nothing.
     cors_allowed_origins="*",
     max_http_buffer_size=4096,
+    logger=logging.getLogger("socketio"),
+    engineio_logger=logging.getLogger("engineio"),
 )
 
 

@@ -7,7 +7,7 @@ from marshmallow import Schema, fields, validate
 
 from evenwave import limits
 from evenwave.api import Blueprint
-from evenwave.auth.sessions import authenticate_request, get_current_user_id
+from evenwave.auth.sessions import authenticate_request, get_current_user_id, list_active_sessions
 from evenwave.fields import ApiSchema, BoundedList, Choice, OneOfSchemas
 from evenwave.sync.push import push_records
 from evenwave.sync.reads import read_latest_cursors, read_page
@@ -25,6 +25,7 @@ CursorsSchema = Schema.from_dict(
 
 class SyncStatusSchema(ApiSchema):
     cursors = fields.Nested(CursorsSchema, required=True)
+    device_count = fields.Integer(required=True, metadata={"description": "Active sessions."})
 
 
 class PullQuerySchema(ApiSchema):
@@ -39,7 +40,10 @@ class PullQuerySchema(ApiSchema):
 @blueprint.response(200, SyncStatusSchema)
 def get_sync_status() -> dict[str, Any]:
     """Get each table's latest cursor. A table whose cursor equals the client's has no changes."""
-    return {"cursors": read_latest_cursors(get_current_user_id())}
+    user_id = get_current_user_id()
+    # Counted first: `read_latest_cursors` makes the planner avoid sorting from then on.
+    device_count = len(list_active_sessions(user_id))
+    return {"cursors": read_latest_cursors(user_id), "device_count": device_count}
 
 
 def register_pull_route(table: SyncedTable) -> None:
