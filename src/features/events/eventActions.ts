@@ -1,4 +1,5 @@
 import { createNewEvent } from './eventForm';
+import { readLastSeizure } from './eventQueries';
 import { toTime } from '../../domain/dates';
 import { createUnscheduledLogDraft } from '../../domain/doseLogDrafts';
 import { deriveEmergencyDoseId } from '../../domain/recordIds';
@@ -11,6 +12,7 @@ import { readSetting } from '../../shared/database/settings';
 import { DEVICE_LABEL } from '../../shared/database/sharedSettings';
 import type { Clock } from '../../shared/services/Clock';
 
+const DOUBLE_TAP_INTERVAL_MS = 1000;
 const EMERGENCY_DOSE_FIELDS = ['emergencyMedId', 'emergencyDose', 'startedAt'] as const;
 
 /** Creates, updates or deletes the event's emergency DoseLog to match `event`. */
@@ -44,31 +46,42 @@ const reconcileEmergencyDose = async (
   await saveRecords(transaction, 'dose_logs', [{ ...draft, ...feedback }], now);
 };
 
+const writeEvent = async (
+  transaction: Transaction,
+  event: Draft<DiaryEvent>,
+  now: number,
+): Promise<void> => {
+  const previousEvent = await readRecord(transaction, 'events', event.id);
+  const deviceLabel = previousEvent
+    ? previousEvent.deviceLabel
+    : await readSetting(transaction, DEVICE_LABEL);
+  await saveRecords(transaction, 'events', [{ ...event, deviceLabel }], now);
+  await reconcileEmergencyDose(transaction, event, previousEvent, now);
+};
+
 /** Creates or edits the event together with its emergency DoseLog. */
 export const saveEvent = (
   database: AccountDatabase,
   clock: Clock,
   event: Draft<DiaryEvent>,
-): Promise<void> =>
-  database.write(async transaction => {
-    const now = clock.getTime();
-    const previousEvent = await readRecord(transaction, 'events', event.id);
-    const deviceLabel = previousEvent
-      ? previousEvent.deviceLabel
-      : await readSetting(transaction, DEVICE_LABEL);
-    await saveRecords(transaction, 'events', [{ ...event, deviceLabel }], now);
-    await reconcileEmergencyDose(transaction, event, previousEvent, now);
-  });
+): Promise<void> => database.write(transaction => writeEvent(transaction, event, clock.getTime()));
 
-export const logSeizureNow = async (
+/** Logs a seizure in one tap and returns it. A double tap returns the first tap's seizure. */
+export const logSeizureNow = (
   database: AccountDatabase,
   clock: Clock,
   seizureType: SeizureType | null,
-): Promise<Draft<DiaryEvent>> => {
-  const event = { ...createNewEvent(clock), seizureType };
-  await saveEvent(database, clock, event);
-  return event;
-};
+): Promise<Draft<DiaryEvent>> =>
+  database.write(async transaction => {
+    const now = clock.getTime();
+    const lastSeizure = await readLastSeizure(transaction);
+    if (lastSeizure && Math.abs(now - toTime(lastSeizure.startedAt)) < DOUBLE_TAP_INTERVAL_MS) {
+      return lastSeizure;
+    }
+    const event = { ...createNewEvent(clock), seizureType };
+    await writeEvent(transaction, event, now);
+    return event;
+  });
 
 export type DeletedRecords = { events: DiaryEvent[]; doseLogs: DoseLog[] };
 

@@ -22,7 +22,7 @@ const SUGGESTED_TYPE_COUNT = 3;
 const readLatestEvents = ({ orm }: Reader, count: number): Promise<DiaryEvent[]> =>
   orm.select().from(events).orderBy(desc(events.startedAt)).limit(count);
 
-const readLastSeizure = async ({ orm }: Reader): Promise<DiaryEvent | null> => {
+export const readLastSeizure = async ({ orm }: Reader): Promise<DiaryEvent | null> => {
   const [seizure] = await orm
     .select()
     .from(events)

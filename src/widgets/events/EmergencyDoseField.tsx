@@ -89,6 +89,7 @@ export const EmergencyDoseField = ({ control, medications }: EmergencyDoseFieldP
               control={control}
               name="emergencyDose"
               label={t('emergency.amount')}
+              hint={t('emergency.amountHint')}
               suffix={selectedMedication.unit ?? t('emergency.defaultUnit')}
               inputMode="decimal"
               onFocus={() => setIsOpen(true)}

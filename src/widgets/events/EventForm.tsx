@@ -71,7 +71,7 @@ export const EventForm = ({ event, isNew }: EventFormProps) => {
           <Button
             label={t('common:actions.save')}
             isBusy={saving.isPending || saving.isSuccess}
-            onPress={submitForm}
+            onPress={isNew || formState.isDirty ? submitForm : closeForm}
           />
         </>
       }
