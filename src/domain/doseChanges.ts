@@ -64,3 +64,7 @@ export const listDoseChanges = (plan: Plan): DoseChange[] =>
     plan.medications.flatMap(medication => listMedicationChanges(plan, medication)),
     change => change.date + change.medication.name.toLowerCase(),
   );
+
+/** True for the first scheduled dose of a medication that was already being taken. */
+export const isBackdatedStart = ({ kind, date, medication }: DoseChange): boolean =>
+  kind === 'start' && medication.startDate < addDays(date, -1);

@@ -4,7 +4,7 @@ import { formatTimeOfDay, formatWeekday, getFirstWeekday } from './formatDates';
 import { formatAmount, formatList, joinDetails } from './formatValues';
 import { groupBy, sortBy } from '../../domain/collections';
 import { ALL_WEEKDAYS } from '../../domain/dates';
-import type { DoseChange } from '../../domain/doseChanges';
+import { type DoseChange, isBackdatedStart } from '../../domain/doseChanges';
 import type { Medication, ScheduleSlot } from '../../domain/records';
 import { getDailyAmount, getFrequencyKey, type Regimen } from '../../domain/regimens';
 
@@ -77,11 +77,12 @@ export const formatDailyAmount = (regimen: Regimen, medication: MedicationUnit):
   });
 
 /** "Lamotrigine to 200 mg a day" or "Lamotrigine stopped". */
-export const formatDoseChange = ({ medication, kind, before, after }: DoseChange): string => {
+export const formatDoseChange = (change: DoseChange): string => {
+  const { medication, kind, before, after } = change;
   const dailyAmount = formatDailyAmount(after, medication);
   // A change that only divides the same total differently would otherwise read as no change.
   const isTotalUnchanged = dailyAmount === formatDailyAmount(before, medication);
-  return i18next.t(`medications:plan.changes.${kind}`, {
+  return i18next.t(`medications:plan.changes.${isBackdatedStart(change) ? 'add' : kind}`, {
     name: medication.name,
     dosage: isTotalUnchanged ? formatDosage(after, medication) : dailyAmount,
   });

@@ -1,0 +1,148 @@
+import { type EditContext, getDayStart, hasFields } from './editContext';
+import { getCurrentDate, listRunningSlots } from './runningSeries';
+import { addStop, endStops, isStoppedIndefinitely } from './stops';
+import { type DoseTime, listVersions, putVersion } from './versions';
+import { sortBy } from '../collections';
+import { addDays, toInstant } from '../dates';
+import { listCandidateDates } from '../doseChanges';
+import type { LocalDate, Plan } from '../records';
+import {
+  isTransitionDate,
+  listChangedSlots,
+  listVersionsInForce,
+  type Regimen,
+  selectMedicationPlan,
+} from '../regimens';
+
+/** The whole regimen from `date` until the next step. */
+export type DoseStep = { date: LocalDate; regimen: Regimen };
+
+export type StepSchedule = {
+  /** The regimen that the steps start from. `date` is the earliest date that a step can have. */
+  base: DoseStep;
+  steps: DoseStep[];
+};
+
+export type StepInput = { date: LocalDate; intervalDays: number; times: DoseTime[] };
+
+export type StepEdit = {
+  medicationId: string;
+  /** The date of the step to remove or replace. */
+  removedDate: LocalDate | null;
+  addedStep: StepInput | null;
+};
+
+const getBaseStep = (plan: Plan, medicationId: string, now: number): DoseStep => {
+  const currentDate = getCurrentDate(plan, medicationId, now);
+  const lastDate = addDays(currentDate, isTransitionDate(plan, medicationId, currentDate) ? 1 : 0);
+  const date = addDays(lastDate, 1);
+  const nextSlots = listVersionsInForce(plan.slots, date);
+  // An edit of time, weekdays or zone that starts on `date` must outlive a step with that date.
+  const regimen = listRunningSlots(plan, medicationId, lastDate).map(slot => {
+    const next = nextSlots.find(({ seriesId }) => seriesId === slot.seriesId) ?? slot;
+    const { doseAmount, intervalDays } = slot;
+    const { anchorDate } = next.intervalDays === intervalDays ? next : slot;
+    return { ...next, doseAmount, intervalDays, anchorDate };
+  });
+  return { date, regimen };
+};
+
+export const getStepSchedule = (plan: Plan, medicationId: string, now: number): StepSchedule => {
+  const ownPlan = selectMedicationPlan(plan, medicationId);
+  const base = getBaseStep(ownPlan, medicationId, now);
+  const steps: DoseStep[] = [];
+  for (const date of listCandidateDates(ownPlan).filter(candidate => candidate >= base.date)) {
+    const regimen = listRunningSlots(ownPlan, medicationId, date);
+    if (listChangedSlots((steps.at(-1) ?? base).regimen, regimen).length > 0) {
+      steps.push({ date, regimen });
+    }
+  }
+  return { base, steps };
+};
+
+export const findPreviousStep = ({ base, steps }: StepSchedule, date: LocalDate): DoseStep =>
+  steps.findLast(step => step.date < date) ?? base;
+
+/** Removes the versions and the series stops that take effect on `date` or later. */
+const clearSteps = (plan: Plan, medicationId: string, date: LocalDate, timezone: string): Plan => {
+  const boundary = toInstant(getDayStart(date, timezone));
+  return {
+    ...plan,
+    slots: plan.slots.filter(slot => slot.medicationId !== medicationId || slot.startDate < date),
+    stops: plan.stops.flatMap(stop => {
+      if (stop.medicationId !== medicationId || stop.seriesId === null) {
+        return stop;
+      }
+      if (stop.stoppedAt >= boundary) {
+        return [];
+      }
+      return stop.resumedAt !== null && stop.resumedAt >= boundary
+        ? { ...stop, resumedAt: null }
+        : stop;
+    }),
+  };
+};
+
+const writeStep = (
+  initialPlan: Plan,
+  medicationId: string,
+  { date, regimen }: DoseStep,
+  timezone: string,
+): Plan => {
+  const time = getDayStart(date, timezone);
+  let plan = initialPlan;
+
+  for (const slot of regimen) {
+    const version = listVersions(plan, slot.seriesId).at(-1);
+    const { id, startDate, updatedAt } = slot;
+    if (!version || !hasFields({ ...version, id, startDate, updatedAt }, slot)) {
+      plan = putVersion(plan, slot, date);
+    }
+    plan = endStops(plan, slot, time);
+  }
+  for (const slot of listVersionsInForce(selectMedicationPlan(plan, medicationId).slots, date)) {
+    const isRunning = regimen.some(({ seriesId }) => seriesId === slot.seriesId);
+    if (!isRunning && !isStoppedIndefinitely(plan, slot, time)) {
+      plan = addStop(plan, slot, time);
+    }
+  }
+  return plan;
+};
+
+/** A step that keeps the interval keeps its rhythm. A new interval counts from the step's date. */
+export const createStep = (
+  { date, intervalDays, times }: StepInput,
+  previousRegimen: Regimen,
+): DoseStep => ({
+  date,
+  regimen: times.map(time => {
+    const previous =
+      previousRegimen.find(slot => slot.seriesId === time.seriesId) ?? previousRegimen[0];
+    const anchorDate =
+      previous.intervalDays === intervalDays ? (previous.anchorDate ?? previous.startDate) : date;
+    return { ...previous, ...time, intervalDays, anchorDate };
+  }),
+});
+
+/** Adds, replaces or removes one step. Every other step keeps its date and amounts. */
+export const applyStepEdit = (
+  plan: Plan,
+  { medicationId, removedDate, addedStep }: StepEdit,
+  { now, timezone }: EditContext,
+): Plan => {
+  const { base, steps: storedSteps } = getStepSchedule(plan, medicationId, now);
+  const steps = storedSteps.filter(({ date }) => date !== removedDate && date !== addedStep?.date);
+  if (addedStep) {
+    if (addedStep.date < base.date) {
+      throw new RangeError(`step date ${addedStep.date} is before the earliest date ${base.date}`);
+    }
+    const previous = findPreviousStep({ base, steps }, addedStep.date);
+    steps.push(createStep(addedStep, previous.regimen));
+  }
+  const timeline = steps.some(step => step.date === base.date) ? steps : [base, ...steps];
+  const scheduleTimezone = base.regimen.at(0)?.timezone ?? timezone;
+  return sortBy(timeline, step => step.date).reduce(
+    (writtenPlan, step) => writeStep(writtenPlan, medicationId, step, scheduleTimezone),
+    clearSteps(plan, medicationId, base.date, scheduleTimezone),
+  );
+};

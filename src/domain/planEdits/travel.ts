@@ -1,0 +1,96 @@
+import { getDoseTime, listDosesAround } from './doseGaps';
+import { type EditContext, getDayStart } from './editContext';
+import { isStoppedIndefinitely } from './stops';
+import { editSeries } from './versions';
+import { sortBy } from '../collections';
+import { addDays, DAY_MS, toInstant, toTime } from '../dates';
+import { type Dose, isDoseOpen } from '../doses';
+import type { Instant, Plan, ScheduleSlot } from '../records';
+import { selectMedicationPlan } from '../regimens';
+import { groupVersionsBySeries, listScheduledDoses } from '../schedule';
+import { getLocalDate, getTimeOfDay } from '../timezones';
+
+export type NextDose = {
+  dose: Dose;
+  /** From the last taken dose. Null when none was taken lately. */
+  gapMs: number | null;
+};
+
+const WEEKS_PER_YEAR = 53;
+
+/** True when the two zones show the same clock for the coming year, as aliases do. */
+export const areZonesEquivalent = (timezone: string, otherTimezone: string, now: number): boolean =>
+  timezone === otherTimezone ||
+  Array.from({ length: WEEKS_PER_YEAR }, (_, week) => now + week * 7 * DAY_MS).every(
+    time =>
+      getTimeOfDay(time, timezone) === getTimeOfDay(time, otherTimezone) &&
+      getLocalDate(time, timezone) === getLocalDate(time, otherTimezone),
+  );
+
+/** The last version of each series that still has doses to come. */
+export const listActiveSlots = (plan: Plan, now: number): ScheduleSlot[] =>
+  [...groupVersionsBySeries(plan.slots).values()]
+    .map(versions => versions[versions.length - 1])
+    .filter(
+      slot =>
+        !isStoppedIndefinitely(plan, slot, now) &&
+        !isStoppedIndefinitely(plan, { ...slot, seriesId: null }, now),
+    );
+
+/** The zone of the reminders, or null when they all follow `phoneTimezone`. */
+export const findHomeTimezone = (plan: Plan, phoneTimezone: string, now: number): string | null =>
+  [...new Set(listActiveSlots(plan, now).map(slot => slot.timezone))].find(
+    timezone => !areZonesEquivalent(timezone, phoneTimezone, now),
+  ) ?? null;
+
+/**
+ * Moves the planned stops and resumes, which lie at midnight, to midnight in `timezone`. Otherwise
+ * a course would gain or lose a dose at its end.
+ */
+const moveFutureStops = (oldPlan: Plan, plan: Plan, timezone: string, now: number): Plan => ({
+  ...plan,
+  stops: plan.stops.map(stop => {
+    const { slots } = selectMedicationPlan(oldPlan, stop.medicationId);
+    const oldTimezone = sortBy(slots, slot => slot.startDate).at(-1)?.timezone ?? timezone;
+    const ownPlan = { ...selectMedicationPlan(plan, stop.medicationId), stops: [] };
+
+    const moveBoundary = (instant: Instant): Instant => {
+      if (toTime(instant) <= now) {
+        return instant;
+      }
+      const date = getLocalDate(toTime(instant), oldTimezone);
+      const lastDate = addDays(date, -1);
+      // The last dose before the boundary may still be in the old zone.
+      const lastDoses = listScheduledDoses(ownPlan, { from: lastDate, to: lastDate });
+      const times = lastDoses.map(dose => dose.scheduledTime + 1);
+      return toInstant(Math.max(now, getDayStart(date, timezone), ...times));
+    };
+    const resumedAt = stop.resumedAt === null ? null : moveBoundary(stop.resumedAt);
+    return { ...stop, stoppedAt: moveBoundary(stop.stoppedAt), resumedAt };
+  }),
+});
+
+/** Keeps every clock time and moves it to `timezone`: an ordinary edit of every series. */
+export const switchTimezone = (plan: Plan, timezone: string, context: EditContext): Plan => {
+  const switchedPlan = [...groupVersionsBySeries(plan.slots).keys()].reduce(
+    (editedPlan, seriesId) => editSeries(editedPlan, seriesId, { timezone }, context),
+    plan,
+  );
+  return moveFutureStops(plan, switchedPlan, timezone, context.now);
+};
+
+/** The next open dose of each medication, soonest first. An overdue dose is measured to now. */
+export const listNextDoses = (plan: Plan, context: EditContext): NextDose[] => {
+  const today = getLocalDate(context.now, context.timezone);
+  const nextDoses = plan.medications.flatMap(({ id }) => {
+    const doses = listDosesAround(plan, id, today, context);
+    const dose = doses.find(isDoseOpen);
+    const takenTimes = doses.filter(({ status }) => status === 'taken').map(getDoseTime);
+    if (!dose) {
+      return [];
+    }
+    const nextTime = Math.max(context.now, dose.scheduledTime);
+    return { dose, gapMs: takenTimes.length === 0 ? null : nextTime - Math.max(...takenTimes) };
+  });
+  return sortBy(nextDoses, ({ dose }) => dose.scheduledTime);
+};

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { listNextDoses, type NextDose, switchTimezone } from '../../domain/planEdits/travel';
+import { formatGap, formatZoneName } from '../../features/medications/formatSchedule';
+import { switchToPhoneTimezone } from '../../features/medications/planActions';
+import type { PlanRecords } from '../../features/medications/planQueries';
+import { useGapConfirmation } from '../../features/medications/useGapConfirmation';
+import { useDatabaseAction } from '../../shared/database/databaseHooks';
+import { formatDateTime } from '../../shared/localization/formatDates';
+import { joinDetails } from '../../shared/localization/formatValues';
+import { useNow } from '../../shared/services/useNow';
+import { SPACING } from '../../shared/theme/metrics';
+import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
+import { Card } from '../../shared/ui/Card';
+import { Notice } from '../../shared/ui/Notice';
+import { useToast } from '../../shared/ui/ToastProvider';
+
+type ChoiceProps = { label: string; nextDoses: NextDose[]; onPress: () => void };
+
+const Choice = ({ label, nextDoses, onPress }: ChoiceProps) => {
+  const { t } = useTranslation('medications');
+  const { timezone, today } = useNow();
+  return (
+    <Card style={styles.choice}>
+      {nextDoses.map(({ dose, gapMs }) => (
+        <View key={dose.key}>
+          <AppText variant="control">{dose.medication.name}</AppText>
+          <AppText variant="caption">
+            {joinDetails([
+              t('travel.nextDose', { time: formatDateTime(dose.scheduledTime, timezone, today) }),
+              gapMs !== null && t('travel.gap', { gap: formatGap(gapMs) }),
+            ])}
+          </AppText>
+        </View>
+      ))}
+      <Button variant="tint" label={label} onPress={onPress} />
+    </Card>
+  );
+};
+
+type TravelChoicesProps = { records: PlanRecords; homeTimezone: string; onKeep: () => void };
+
+export const TravelChoices = ({ records, homeTimezone, onKeep }: TravelChoicesProps) => {
+  const { t } = useTranslation('medications');
+  const { now, timezone } = useNow();
+  const showToast = useToast();
+  const confirmGaps = useGapConfirmation(records);
+  const context = { now, timezone, logs: records.logs };
+  const zones = { local: formatZoneName(timezone), home: formatZoneName(homeTimezone) };
+  const switchZone = useDatabaseAction(async (database, clock) => {
+    await switchToPhoneTimezone(database, clock);
+    showToast({ message: t('travel.switched', zones) });
+  });
+
+  const confirmSwitch = async (): Promise<void> => {
+    if (await confirmGaps((plan, editContext) => switchTimezone(plan, timezone, editContext))) {
+      switchZone.mutate();
+    }
+  };
+
+  return (
+    <Notice
+      tone="accent"
+      icon="plane"
+      title={t('travel.title')}
+      message={t('travel.message', zones)}
+    >
+      <Choice
+        label={t('travel.switch', zones)}
+        nextDoses={listNextDoses(switchTimezone(records.plan, timezone, context), context)}
+        onPress={confirmSwitch}
+      />
+      <Choice
+        label={t('travel.keep', zones)}
+        nextDoses={listNextDoses(records.plan, context)}
+        onPress={onKeep}
+      />
+    </Notice>
+  );
+};
+
+const styles = StyleSheet.create({
+  choice: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});
