@@ -21,7 +21,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
   },
   webServer: {
     command: 'npx tsx dev/scripts/startTestStack.ts',

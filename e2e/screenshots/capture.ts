@@ -34,7 +34,9 @@ for (const { name: variantName, colorScheme, width, textScale } of VARIANTS) {
         await page.evaluate(() => document.fonts.ready);
         const fullHeight = Math.min(height + (await measureOverflow(page)), MAX_IMAGE_HEIGHT);
         await page.setViewportSize({ width, height: fullHeight });
-        await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
+        await page.evaluate(
+          () => new Promise(resolve => requestIdleCallback(resolve, { timeout: 1000 })),
+        );
         await page.screenshot({ path: `screenshots/${variantName}/${state.name}.png` });
       });
     }

@@ -1,6 +1,6 @@
 import moment, { type MomentZone } from 'moment-timezone';
 
-import { MINUTE_MS, toInstant, toTime } from './dates';
+import { DAY_MS, MINUTE_MS, toInstant, toTime } from './dates';
 import type { DiaryEvent, LocalDate, TimeOfDay } from './records';
 
 const zoneCache = new Map<string, MomentZone>();
@@ -42,7 +42,12 @@ export const resolveWallClock = (
   timezone: string,
 ): number => {
   const wallClock = Date.parse(`${date}T${timeOfDay}:00.000Z`);
-  return Math.round(wallClock + getZone(timezone).parse(wallClock) * MINUTE_MS);
+  const zone = getZone(timezone);
+  const earlierOffset = zone.utcOffset(wallClock - DAY_MS);
+  // `parse` scans every transition of the zone, so it runs only near one.
+  const isNearTransition = earlierOffset !== zone.utcOffset(wallClock + DAY_MS);
+  const offset = isNearTransition ? zone.parse(wallClock) : earlierOffset;
+  return Math.round(wallClock + offset * MINUTE_MS);
 };
 
 /** The date in the zone in which the event was logged. */

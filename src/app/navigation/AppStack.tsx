@@ -16,6 +16,7 @@ import { ArticleScreen } from '../../screens/learn/ArticleScreen';
 import { WebPageScreen } from '../../screens/learn/WebPageScreen';
 import { ArchivedMedicationsScreen } from '../../screens/medications/ArchivedMedicationsScreen';
 import { DoseHistoryScreen } from '../../screens/medications/DoseHistoryScreen';
+import { DoseStepEditScreen } from '../../screens/medications/DoseStepEditScreen';
 import { DoseStepsScreen } from '../../screens/medications/DoseStepsScreen';
 import { MedicationEditScreen } from '../../screens/medications/MedicationEditScreen';
 import { AboutScreen } from '../../screens/profile/AboutScreen';
@@ -45,6 +46,7 @@ export const AppStack = () => {
       <Stack.Screen name="MedicationEdit" component={MedicationEditScreen} />
       <Stack.Screen name="ArchivedMedications" component={ArchivedMedicationsScreen} />
       <Stack.Screen name="DoseSteps" component={DoseStepsScreen} />
+      <Stack.Screen name="DoseStepEdit" component={DoseStepEditScreen} />
       <Stack.Screen name="DoseHistory" component={DoseHistoryScreen} />
       <Stack.Screen name="ScheduledDose" component={ScheduledDoseScreen} />
       <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />

@@ -18,7 +18,10 @@ export type AppParamList = ProfileParamList & {
   LogEvent: { eventId?: string; kind?: EventKind; date?: LocalDate } | undefined;
   SeizureTimer: undefined;
   ActionPlan: undefined;
-  MedicationEdit: { medicationId?: string } | undefined;
+  /** `showsSupply` puts the supply and expiry fields first. */
+  MedicationEdit: { medicationId?: string; showsSupply?: boolean } | undefined;
+  /** Edits the step or the stop dated `stepDate`, or adds one. */
+  DoseStepEdit: { medicationId: string; stepDate?: LocalDate };
   ArchivedMedications: undefined;
   DoseSteps: { medicationId: string };
   DoseHistory: { medicationId: string };
