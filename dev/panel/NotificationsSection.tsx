@@ -1,56 +1,53 @@
 import i18next from 'i18next';
-import { useSyncExternalStore } from 'react';
 
+import { PanelSection, type SectionProps, useStoreValue } from './PanelSection';
 import { formatDateTime } from '../../src/shared/localization/formatDates';
 import type { NotificationPermission } from '../../src/shared/services/Notifier';
 import { readClock } from '../../src/shared/services/useNow';
-import type { PreviewServices } from '../browser/createPreviewServices';
 
 const PERMISSIONS: NotificationPermission[] = ['granted', 'denied', 'undetermined'];
 
-type NotificationsSectionProps = { services: PreviewServices };
-
-export const NotificationsSection = ({ services }: NotificationsSectionProps) => {
+export const NotificationsSection = ({ services }: SectionProps) => {
   const { clock, notifier } = services;
-  const { permission, allowsExactAlarms, scheduled, displayed } = useSyncExternalStore(
-    notifier.state.subscribe,
-    notifier.state.getValue,
-  );
+  const { permission, allowsExactAlarms, scheduled, displayed } = useStoreValue(notifier.state);
   const { timezone, today } = readClock(clock);
 
   return (
-    <section aria-label="Notifications">
-      <h2>Notifications</h2>
-      <label>
-        Permission
-        <select
-          value={permission}
-          onChange={event => notifier.setPermission(event.target.value as NotificationPermission)}
-        >
-          {PERMISSIONS.map(value => (
-            <option key={value}>{value}</option>
-          ))}
-        </select>
-      </label>
-      <label>
-        <input
-          type="checkbox"
-          checked={allowsExactAlarms}
-          onChange={event => notifier.setExactAlarmsAllowed(event.target.checked)}
-        />
-        Exact alarms allowed
-      </label>
+    <PanelSection title="Notifications">
+      <div className="row">
+        <label>
+          Permission
+          <select
+            value={permission}
+            onChange={event => notifier.setPermission(event.target.value as NotificationPermission)}
+          >
+            {PERMISSIONS.map(value => (
+              <option key={value}>{value}</option>
+            ))}
+          </select>
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            checked={allowsExactAlarms}
+            onChange={event => notifier.setExactAlarmsAllowed(event.target.checked)}
+          />
+          Exact alarms allowed
+        </label>
+      </div>
       {displayed.length === 0 && <p>No notification is showing.</p>}
       {displayed.map(({ id, actions, content }) => (
         <article key={id} aria-label={content.title}>
           <strong>{content.title}</strong>
           <p>{content.body}</p>
-          {actions.map(actionId => (
-            <button key={actionId} onClick={() => notifier.pressAction(id, actionId)}>
-              {i18next.t(`reminders:actions.${actionId}`)}
-            </button>
-          ))}
-          <button onClick={() => notifier.pressAction(id, 'open')}>Open</button>
+          <div className="row">
+            {actions.map(actionId => (
+              <button key={actionId} onClick={() => notifier.pressAction(id, actionId)}>
+                {i18next.t(`reminders:actions.${actionId}`)}
+              </button>
+            ))}
+            <button onClick={() => notifier.pressAction(id, 'open')}>Open</button>
+          </div>
         </article>
       ))}
       <button disabled={scheduled.length === 0} onClick={() => clock.setTime(scheduled[0].at)}>
@@ -66,6 +63,6 @@ export const NotificationsSection = ({ services }: NotificationsSectionProps) =>
           ))}
         </ol>
       </details>
-    </section>
+    </PanelSection>
   );
 };

@@ -61,25 +61,28 @@ export const createFakeNotifier = (clock: FakeClock, storage?: StandInStorage): 
     updateState({ scheduled: omitId(scheduled, id), displayed: omitId(displayed, id) });
   };
 
-  const deliverDueNotifications = (): void => {
-    const now = clock.getTime();
-    for (const notification of state.getValue().scheduled.filter(({ at }) => at <= now)) {
-      cancel(notification.id);
-      if (state.getValue().permission === 'granted') {
-        updateState({ displayed: [...state.getValue().displayed, notification] });
-        emitAction(notification, 'delivered');
-      }
+  const deliverIfDue = (notification: ScheduledNotification): void => {
+    if (notification.at > clock.getTime()) {
+      return;
+    }
+    cancel(notification.id);
+    if (state.getValue().permission === 'granted') {
+      updateState({ displayed: [...state.getValue().displayed, notification] });
+      emitAction(notification, 'delivered');
     }
   };
+
+  const deliverDueNotifications = (): void => state.getValue().scheduled.forEach(deliverIfDue);
   clock.onTick(deliverDueNotifications);
 
   return {
     state,
     cancel,
     schedule: async (id, at, actions, content) => {
-      const scheduled = [...omitId(state.getValue().scheduled, id), { id, at, actions, content }];
-      updateState({ scheduled: sortBy(scheduled, notification => notification.at) });
-      deliverDueNotifications();
+      const notification = { id, at, actions, content };
+      const scheduled = [...omitId(state.getValue().scheduled, id), notification];
+      updateState({ scheduled: sortBy(scheduled, item => item.at) });
+      deliverIfDue(notification);
     },
     cancelAll: async () => updateState({ scheduled: [], displayed: [] }),
     getScheduledNotifications: async () => state.getValue().scheduled,

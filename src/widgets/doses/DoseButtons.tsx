@@ -1,12 +1,13 @@
-import { useEffect, useState } from 'react';
+import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { DoseAnswer } from '../../domain/doseAnswers';
 import { type Dose, isDoseOpen } from '../../domain/doses';
+import type { DoseLog } from '../../domain/records';
 import { applyLogChange } from '../../features/doses/doseLogActions';
 import { describeLog, describeLogAndDevice } from '../../features/doses/doseText';
-import { useLogChange } from '../../features/doses/useLogChange';
+import { useTouchGuard } from '../../features/doses/useTouchGuard';
 import { useDatabaseAction } from '../../shared/database/databaseHooks';
 import { recordDoseAnswer } from '../../shared/database/doseAnswerWrites';
 import type { ClockReading } from '../../shared/services/useNow';
@@ -16,17 +17,21 @@ import { Button } from '../../shared/ui/Button';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { WrapRow } from '../../shared/ui/WrapRow';
 
-/** How long new buttons ignore touches, so that the second tap of a double tap hits nothing. */
-const TOUCH_GUARD_MS = 700;
+const MIN_LOG_WIDTH = 56;
 
-/** True for `TOUCH_GUARD_MS` after each change of `isOpen`. */
-const useTouchGuard = (isOpen: boolean): boolean => {
-  const [settledIsOpen, setSettledIsOpen] = useState(isOpen);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledIsOpen(isOpen), TOUCH_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, [isOpen]);
-  return settledIsOpen !== isOpen;
+type DoseButtonProps = ComponentProps<typeof Button> & { doseName: string };
+
+const DoseButton = ({ doseName, ...button }: DoseButtonProps) => {
+  const { t } = useTranslation('doses');
+  return (
+    <Button
+      accessibilityLabel={t('today.buttonLabel', { label: button.label, doseName })}
+      variant="secondary"
+      size="small"
+      style={styles.button}
+      {...button}
+    />
+  );
 };
 
 type DoseButtonsProps = {
@@ -38,7 +43,10 @@ type DoseButtonsProps = {
   onOpenFeeling: () => void;
 };
 
-/** Taken, Skipped and Snooze. Once the dose is answered, the next steps take their place. */
+/**
+ * Taken, Skipped and Snooze. After an answer, its Undo takes their place: a toast would cover the
+ * buttons of the next dose.
+ */
 export const DoseButtons = ({
   dose,
   doseName,
@@ -47,88 +55,72 @@ export const DoseButtons = ({
   onOpenFeeling,
 }: DoseButtonsProps) => {
   const { t } = useTranslation(['doses', 'common']);
+  const { fontScale } = useWindowDimensions();
   const answerAction = useDatabaseAction(recordDoseAnswer);
   const undoAction = useDatabaseAction(applyLogChange);
-  const { offerUndo } = useLogChange();
-  const [ownLogId, setOwnLogId] = useState<string | null>(null);
-  const isOpen = isDoseOpen(dose);
-  const isDueNow = dose.status === 'due' && dose.scheduledTime <= clock.now;
-  const isGuarded = useTouchGuard(isOpen);
-  const ownLog = dose.logs.find(log => log.id === ownLogId);
+  const [ownLogIds, setOwnLogIds] = useState<string[]>([]);
+  const guardStyle = useTouchGuard(dose.status);
 
-  const getLabels = (label: string): { label: string; accessibilityLabel: string } => ({
-    label,
-    accessibilityLabel: t('today.buttonLabel', { label, doseName }),
-  });
-  const status = t(`common:doseStatuses.${dose.status}`);
-  useAnnouncement(ownLog && getLabels(status).accessibilityLabel);
+  const { status, decidingLog } = dose;
+  const ownLog = dose.logs.find(log => log.status === status && ownLogIds.includes(log.id));
+  const activeSnooze = status === 'snoozed' ? dose.logs.at(-1) : undefined;
+  useAnnouncement(
+    ownLog && t('today.buttonLabel', { label: t(`common:doseStatuses.${status}`), doseName }),
+  );
 
   const answerDose = async (answer: DoseAnswer): Promise<void> => {
     // The action has already shown its error.
-    const [log] = await answerAction.mutateAsync({ doses: [dose], answer }).catch(() => []);
-    if (log?.status === 'snoozed') {
-      const message = t('today.snoozed', { name: dose.medication.name });
-      offerUndo(message, { savedLogs: [], deletedIds: [log.id] });
-    } else if (log) {
-      setOwnLogId(log.id);
-    }
+    const logs = await answerAction.mutateAsync({ doses: [dose], answer }).catch(() => []);
+    setOwnLogIds(ids => [...ids, ...logs.map(log => log.id)]);
   };
 
-  const hasFeeling = Boolean(dose.decidingLog?.feeling || dose.decidingLog?.sideEffects.length);
-  const feelingLabel = t(hasFeeling ? 'feeling.edit' : 'feeling.title');
-  const isTaken = dose.status === 'taken';
-  const describeAnswer = ownLog ? describeLog : describeLogAndDevice;
-  const logDescription = dose.decidingLog
-    ? describeAnswer(dose.decidingLog, clock)
-    : t('today.notLogged');
+  const undoLog = (log: DoseLog): void =>
+    undoAction.mutate({ savedLogs: [], deletedIds: [log.id] });
 
-  return (
-    <WrapRow style={[styles.row, isGuarded && styles.guarded]}>
-      {isOpen && (
-        <>
-          <Button
-            {...getLabels(t('today.taken'))}
-            variant={isDueNow ? 'primary' : 'tint'}
-            style={styles.mainButton}
-            onPress={() => answerDose('taken')}
-          />
-          <Button
-            {...getLabels(t('today.skipped'))}
-            variant="secondary"
-            size="small"
-            style={styles.button}
-            onPress={() => answerDose('skipped')}
-          />
-          <Button
-            {...getLabels(t('today.snooze'))}
-            variant="secondary"
-            size="small"
-            style={styles.button}
-            onPress={() => answerDose('snoozed')}
-          />
-        </>
-      )}
-      {!isOpen && (
-        <AppText variant="caption" numberOfLines={2} style={styles.log}>
-          {logDescription}
-        </AppText>
-      )}
-      {!isOpen && (
-        <Button
-          {...getLabels(isTaken ? feelingLabel : t('today.update'))}
-          variant="tint"
-          size="small"
-          style={styles.button}
-          onPress={isTaken ? onOpenFeeling : onOpenDetails}
+  if (isDoseOpen(dose)) {
+    return (
+      <WrapRow style={[styles.row, guardStyle]}>
+        <DoseButton
+          doseName={doseName}
+          label={t('today.taken')}
+          variant={status === 'due' && dose.scheduledTime <= clock.now ? 'primary' : 'tint'}
+          size="medium"
+          style={styles.mainButton}
+          onPress={() => answerDose('taken')}
         />
-      )}
-      {!isOpen && ownLog && (
-        <Button
-          {...getLabels(t('common:actions.undo'))}
-          variant="secondary"
-          size="small"
-          style={styles.button}
-          onPress={() => undoAction.mutate({ savedLogs: [], deletedIds: [ownLog.id] })}
+        <DoseButton
+          doseName={doseName}
+          label={t('today.skipped')}
+          onPress={() => answerDose('skipped')}
+        />
+        <DoseButton
+          doseName={doseName}
+          label={t(activeSnooze ? 'today.undoSnooze' : 'today.snooze')}
+          onPress={() => (activeSnooze ? undoLog(activeSnooze) : answerDose('snoozed'))}
+        />
+      </WrapRow>
+    );
+  }
+
+  const describeAnswer = ownLog ? describeLog : describeLogAndDevice;
+  const hasFeeling = Boolean(decidingLog?.feeling || decidingLog?.sideEffects.length);
+  const feelingLabel = t(hasFeeling ? 'feeling.edit' : 'feeling.title');
+  return (
+    <WrapRow style={[styles.row, guardStyle]}>
+      <AppText variant="caption" style={[styles.log, { flexBasis: MIN_LOG_WIDTH * fontScale }]}>
+        {decidingLog ? describeAnswer(decidingLog, clock) : t('today.notLogged')}
+      </AppText>
+      <DoseButton
+        doseName={doseName}
+        label={status === 'taken' ? feelingLabel : t('today.update')}
+        variant="tint"
+        onPress={status === 'taken' ? onOpenFeeling : onOpenDetails}
+      />
+      {ownLog && (
+        <DoseButton
+          doseName={doseName}
+          label={t('common:actions.undo')}
+          onPress={() => undoLog(ownLog)}
         />
       )}
     </WrapRow>
@@ -137,8 +129,7 @@ export const DoseButtons = ({
 
 const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.md },
-  guarded: { pointerEvents: 'none' },
   mainButton: { flexGrow: 100, paddingHorizontal: SPACING.md },
-  log: { flexGrow: 100, flexBasis: 40 },
   button: { flexGrow: 1, minHeight: CONTROL_HEIGHT, paddingHorizontal: 14 },
+  log: { flexGrow: 100 },
 });

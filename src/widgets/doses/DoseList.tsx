@@ -33,11 +33,11 @@ export const DoseList = ({ doses, medications, clock }: DoseListProps) => {
           leading={<Badge tone="accent" icon="calendar-days" />}
         />
       )}
-      {active.map(dose => (
-        <ActiveDose key={dose.key} dose={dose} clock={clock} onOpenDetails={() => openDose(dose)} />
-      ))}
       {flagged.map(dose => (
         <DoseRow key={dose.key} dose={dose} clock={clock} onPress={() => openDose(dose)} />
+      ))}
+      {active.map(dose => (
+        <ActiveDose key={dose.key} dose={dose} clock={clock} onOpenDetails={() => openDose(dose)} />
       ))}
       {finished.map(group => (
         <FinishedDoseGroup

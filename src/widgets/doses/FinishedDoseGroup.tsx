@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DoseRow } from './DoseRow';
 import type { Dose } from '../../domain/doses';
 import type { DoseGroup } from '../../domain/todayDoses';
 import { summarizeLogs } from '../../features/doses/doseText';
 import type { ClockReading } from '../../shared/services/useNow';
+import { RADIUS, SPACING } from '../../shared/theme/metrics';
+import { useTheme } from '../../shared/theme/ThemeProvider';
 import { Badge } from '../../shared/ui/Badge';
 import { ListRow } from '../../shared/ui/ListRow';
 
@@ -18,6 +20,7 @@ type FinishedDoseGroupProps = {
 
 export const FinishedDoseGroup = ({ group, clock, onOpenDose }: FinishedDoseGroupProps) => {
   const { t } = useTranslation('doses');
+  const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const logs = group.doses.flatMap(dose => dose.decidingLog ?? []);
   const isAllTaken = logs.every(log => log.status === 'taken');
@@ -40,7 +43,13 @@ export const FinishedDoseGroup = ({ group, clock, onOpenDose }: FinishedDoseGrou
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && rows}
+      {isExpanded && (
+        <View style={[styles.rows, { backgroundColor: colors.background }]}>{rows}</View>
+      )}
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  rows: { marginBottom: SPACING.md, paddingHorizontal: SPACING.md, borderRadius: RADIUS.badge },
+});

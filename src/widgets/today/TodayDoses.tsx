@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { getTodayRange, listTodayDoses } from '../../domain/todayDoses';
 import { useDoseRecords } from '../../features/doses/doseQueries';
+import { useTouchGuard } from '../../features/doses/useTouchGuard';
 import { useNow } from '../../shared/services/useNow';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
@@ -33,6 +36,9 @@ export const TodayDoses = () => {
   const { t } = useTranslation('doses');
   const clock = useNow();
   const query = useDoseRecords(getTodayRange(clock.today));
+  // A notice that comes or goes above the doses moves their buttons.
+  const [layoutKey, setLayoutKey] = useState('');
+  const guardStyle = useTouchGuard(layoutKey);
   const doses =
     query.isSuccess && !query.data.isRestoring
       ? listTodayDoses(query.data, clock.now, clock.timezone)
@@ -40,29 +46,34 @@ export const TodayDoses = () => {
   const takenCount = doses.filter(dose => dose.status === 'taken').length;
 
   return (
-    <Section
-      title={t('today.title')}
-      detail={
-        doses.length > 0 ? t('today.progress', { takenCount, total: doses.length }) : undefined
-      }
+    <View
+      style={guardStyle}
+      onLayout={({ nativeEvent: { layout } }) => setLayoutKey(`${layout.y}:${layout.height}`)}
     >
-      <QueryView query={query}>
-        {({ plan, isRestoring }) => {
-          const medications = plan.medications.filter(medication => !medication.archived);
-          if (isRestoring) {
-            return <RestoringDoses />;
-          }
-          if (medications.length === 0 && doses.length === 0) {
-            return <NoMedications isFirst={plan.medications.length === 0} />;
-          }
-          return (
-            <>
-              <DataAgeNotice />
-              <DoseList doses={doses} medications={medications} clock={clock} />
-            </>
-          );
-        }}
-      </QueryView>
-    </Section>
+      <Section
+        title={t('today.title')}
+        detail={
+          doses.length > 0 ? t('today.progress', { takenCount, total: doses.length }) : undefined
+        }
+      >
+        <QueryView query={query}>
+          {({ plan, isRestoring }) => {
+            const medications = plan.medications.filter(medication => !medication.archived);
+            if (isRestoring) {
+              return <RestoringDoses />;
+            }
+            if (medications.length === 0 && doses.length === 0) {
+              return <NoMedications isFirst={plan.medications.length === 0} />;
+            }
+            return (
+              <>
+                <DataAgeNotice />
+                <DoseList doses={doses} medications={medications} clock={clock} />
+              </>
+            );
+          }}
+        </QueryView>
+      </Section>
+    </View>
   );
 };

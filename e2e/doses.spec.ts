@@ -1,0 +1,180 @@
+import type { Page } from '@playwright/test';
+
+import type { ServerAccount } from '../dev/scripts/serverClient';
+import { HOUR_MS, MINUTE_MS } from '../src/domain/dates';
+import { buildMedication, buildSlot } from '../test/builders';
+import { expect, test } from './support/fixtures';
+import {
+  advanceTime,
+  expectText,
+  fillField,
+  openTab,
+  pickValue,
+  pressButton,
+  setOnline,
+} from './support/phone';
+
+const addMedications = (account: ServerAccount, timeOfDay: string, names = ['Lamotrigine']) => {
+  const medications = names.map(name => buildMedication({ name }));
+  const slots = medications.map(medication =>
+    buildSlot(medication, { timeOfDay, startDate: '2027-01-10' }),
+  );
+  return account.pushRecords({ medications, schedule_slots: slots });
+};
+
+const readDisplayedTitles = (page: Page) =>
+  page.evaluate(() =>
+    window.preview.notifier.state.getValue().displayed.map(({ content }) => content.title),
+  );
+
+const waitForReminders = (page: Page) =>
+  page.waitForFunction(() => window.preview.notifier.state.getValue().scheduled.length > 0);
+
+const openDose = (page: Page) => page.getByRole('button', { name: 'Lamotrigine 100 mg' }).click();
+
+test('a new account is asked to add its first medication', async ({ account, openPhone }) => {
+  const page = await openPhone({ account });
+
+  await expect(page.getByRole('button', { name: 'Add your first medication' })).toBeVisible();
+});
+
+test('a reminder fires, and its Taken button records the dose', async ({ account, openPhone }) => {
+  await addMedications(account, '20:02');
+  const page = await openPhone({ account });
+  await waitForReminders(page);
+
+  await advanceTime(page, 2 * MINUTE_MS);
+  await expect.poll(() => readDisplayedTitles(page)).toEqual(['Time for your 20:02 dose']);
+  await page.evaluate(() => {
+    const { notifier } = window.preview;
+    return notifier.pressAction(notifier.state.getValue().displayed[0].id, 'taken');
+  });
+
+  await expectText(page, '1 of 1 taken');
+  await expectText(await openPhone({ account }), 'Taken at 20:02 on Preview phone');
+});
+
+test('taking doses in a row moves no other button', async ({ account, openPhone }) => {
+  await addMedications(account, '20:00', ['Clobazam', 'Lamotrigine', 'Topiramate']);
+  const page = await openPhone({ account });
+  const lastButton = page.getByRole('button', { name: 'Taken: Topiramate' });
+  await lastButton.hover();
+  const initialBox = await lastButton.boundingBox();
+
+  await page.getByRole('button', { name: 'Taken: Clobazam' }).dblclick();
+  await page.getByRole('button', { name: 'Skipped: Lamotrigine' }).dblclick();
+
+  await expectText(page, 'Skipped at');
+  await expectText(page, '1 of 3 taken');
+  expect(await lastButton.boundingBox()).toEqual(initialBox);
+});
+
+for (const [label, undoLabel] of [
+  ['Taken', 'Undo'],
+  ['Snooze 15 min', 'Undo snooze'],
+]) {
+  test(`${label} can be undone`, async ({ account, openPhone }) => {
+    await addMedications(account, '20:00');
+    const page = await openPhone({ account });
+    await pressButton(page, `${label}: Lamotrigine, 20:00`);
+
+    await pressButton(page, `${undoLabel}: Lamotrigine, 20:00`);
+
+    await expectText(page, 'Due now');
+  });
+}
+
+test('a feeling is kept with its dose', async ({ account, openPhone }) => {
+  await addMedications(account, '20:00');
+  const page = await openPhone({ account });
+  await pressButton(page, /^Taken: /);
+
+  await pressButton(page, /^How do you feel/);
+  await page.getByRole('radio', { name: 'Feeling: Good' }).click();
+  await pressButton(page, 'Done');
+  await openDose(page);
+
+  await expectText(page, 'Feeling: Good');
+});
+
+test('a missed dose is corrected with its real time', async ({ account, openPhone }) => {
+  await addMedications(account, '08:00');
+  const page = await openPhone({ account });
+  await openDose(page);
+
+  await page.getByRole('radio', { name: 'Taken' }).click();
+  await pickValue(page, 'Taken at, time', '08:40');
+  await pressButton(page, 'Save');
+
+  await expectText(page, 'Taken at 08:40');
+});
+
+test('a dose taken on one phone clears the reminder on the other', async ({
+  account,
+  openPhone,
+}) => {
+  await addMedications(account, '21:00');
+  const [first, second] = [await openPhone({ account }), await openPhone({ account })];
+  await waitForReminders(second);
+  await advanceTime(second, HOUR_MS);
+  await expect.poll(() => readDisplayedTitles(second)).toHaveLength(1);
+
+  await pressButton(first, /^Taken: /);
+
+  await expectText(second, '1 of 1 taken');
+  await expect.poll(() => readDisplayedTitles(second)).toEqual([]);
+});
+
+for (const [secondAnswer, expectedText] of [
+  ['Skipped', '1 of 1 taken'],
+  ['Taken', 'Marked twice'],
+]) {
+  test(`Taken offline and ${secondAnswer} elsewhere shows "${expectedText}" on both`, async ({
+    account,
+    openPhone,
+  }) => {
+    await addMedications(account, '20:00');
+    const [first, second] = [await openPhone({ account }), await openPhone({ account })];
+    await expectText(first, 'Due now');
+    await setOnline(first, false);
+    await pressButton(first, /^Taken: /);
+    await pressButton(second, `${secondAnswer}: Lamotrigine, 20:00`);
+
+    await setOnline(first, true);
+
+    await expectText(first, expectedText);
+    await expectText(second, expectedText);
+  });
+}
+
+test('an as-needed dose shows as last given', async ({ account, openPhone }) => {
+  await account.pushRecords({ medications: [buildMedication({ category: 'as_needed' })] });
+  const page = await openPhone({ account });
+  await pressButton(page, /^Log another dose/);
+
+  await fillField(page, 'Amount', '0,5');
+  await pressButton(page, 'Save');
+  await expectText(page, 'Dose saved');
+  await pressButton(page, /^Log another dose/);
+
+  await expectText(page, /Today, 20:0\d · 0\.5 mg/);
+});
+
+test('denied notifications show a card until they are allowed', async ({ account, openPhone }) => {
+  const page = await openPhone({ account });
+  await page.evaluate(() => window.preview.notifier.setPermission('denied'));
+
+  await pressButton(page, 'Open settings');
+
+  await expect(page.getByText('Reminders are off')).toBeHidden();
+});
+
+test('the settings send a test reminder', async ({ account, openPhone }) => {
+  const page = await openPhone({ account });
+  await openTab(page, 'Profile');
+  await pressButton(page, /^Reminders/);
+
+  await pressButton(page, 'Send a test reminder');
+
+  await expect.poll(() => readDisplayedTitles(page)).toEqual(['This is a test reminder']);
+});
