@@ -20,7 +20,7 @@ import { AppText } from '../../shared/ui/AppText';
 const AXIS_FONT_SIZE = 12;
 const MAX_BAR_WIDTH = 36;
 const BAR_WIDTH_FRACTION = 0.68;
-/** The space that gifted-charts leaves above the top rule. */
+/** The space above the top rule, and half the height of a count label. */
 const TOP_PADDING = 10;
 
 type AxisTextProps = { text: string; align: 'left' | 'center' | 'right' };
@@ -64,6 +64,7 @@ export const WeeklyChart = ({
   };
   const step = getAxisStep(Math.max(...weeks.map(week => week.count)));
   const maxValue = step * AXIS_SECTION_COUNT;
+  const axisCounts = [maxValue, step, 0];
   const weekWidth = plotWidth / weeks.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, weekWidth * BAR_WIDTH_FRACTION);
   const spacing = weekWidth - barWidth;
@@ -74,7 +75,7 @@ export const WeeklyChart = ({
       <View accessible role="img" aria-label={describeWeeks(title, weeks, today)}>
         <View aria-hidden style={[styles.axes, markers.length > 0 && styles.markerSpace]}>
           <View style={[styles.countAxis, { height: height + 2 * TOP_PADDING }]}>
-            {[maxValue, step, 0].map(count => (
+            {axisCounts.map(count => (
               <View key={count} style={styles.countLabel}>
                 <AxisText text={String(count)} align="right" />
               </View>
@@ -84,7 +85,24 @@ export const WeeklyChart = ({
             style={styles.plot}
             onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
           >
-            <View style={[styles.bars, { height: height + TOP_PADDING + SPACING.xs }]}>
+            {axisCounts.map(count => (
+              <View
+                key={count}
+                style={[
+                  styles.rule,
+                  {
+                    top: TOP_PADDING + height * (1 - count / maxValue),
+                    backgroundColor: colors.track,
+                  },
+                ]}
+              />
+            ))}
+            <View
+              style={[
+                styles.bars,
+                { height: height + TOP_PADDING + SPACING.xs, marginLeft: spacing / 2 },
+              ]}
+            >
               {plotWidth > 0 && (
                 <BarChart
                   data={weeks.map(({ count, isPartial }) => ({
@@ -97,17 +115,17 @@ export const WeeklyChart = ({
                   noOfSections={AXIS_SECTION_COUNT}
                   barWidth={barWidth}
                   spacing={spacing}
-                  initialSpacing={spacing / 2}
+                  // The margin insets the bars, since `initialSpacing` can be applied twice.
+                  initialSpacing={0}
                   endSpacing={0}
                   barBorderRadius={Math.min(6, barWidth / 3)}
                   frontColor={barColor}
-                  rulesType="solid"
-                  rulesColor={colors.track}
-                  xAxisColor={colors.track}
                   yAxisThickness={0}
                   yAxisLabelWidth={0}
-                  hideYAxisText
-                  disablePress
+                  yAxisExtraHeight={TOP_PADDING}
+                  hideAxesAndRules
+                  // Without this the bars sit in a pressable, which takes the keyboard focus.
+                  pointerConfig={{}}
                   disableScroll
                 />
               )}
@@ -139,6 +157,7 @@ const styles = StyleSheet.create({
   countAxis: { justifyContent: 'space-between' },
   countLabel: { flexDirection: 'row', alignItems: 'center', height: 2 * TOP_PADDING },
   plot: { flex: 1 },
+  rule: { position: 'absolute', left: 0, right: 0, height: 1 },
   bars: { overflow: 'hidden', pointerEvents: 'none' },
   dateAxis: { flexDirection: 'row' },
   axisText: { flexGrow: 1, fontSize: AXIS_FONT_SIZE },
