@@ -99,3 +99,22 @@ test.each([
     expect(listPeriodChanges(period)).toHaveLength(expectedCount);
   },
 );
+
+test.each([
+  ['with an earlier start date', '2025-06-01', '2027-01-10'],
+  ['on the day of signing up', '2027-01-05', '2027-01-05'],
+])(
+  'does not mark in an imported diary a medication entered %s',
+  (_name, startDate, firstDoseDate) => {
+    const newMedication = buildMedication({ startDate });
+    const slots = [buildSlot(newMedication, { startDate: firstDoseDate })];
+
+    const period = buildPeriod({
+      plan: { medications: [newMedication], slots, stops: [] },
+      profile: buildProfileCreatedOn('2027-01-05'),
+      firstImportDate: '2020-01-01',
+    });
+
+    expect(listPeriodChanges(period)).toEqual([]);
+  },
+);

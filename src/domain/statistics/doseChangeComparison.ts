@@ -1,8 +1,9 @@
 import { type Frequency, getChangePercent, measureFrequency } from './frequency';
 import { COMPARISON_DAY_COUNT, intersectRanges, type Period } from './period';
-import { addDays, getRangeEndingOn, isInRange } from '../dates';
+import { addDays, getRangeEndingOn, isInRange, toTime } from '../dates';
 import { type DoseChange, listDoseChanges } from '../doseChanges';
 import type { LocalDate } from '../records';
+import { getLocalDate } from '../timezones';
 
 /** A 28-day frequency from fewer dates than this is an extrapolation. */
 const MIN_FULL_DAY_COUNT = 28;
@@ -22,10 +23,20 @@ export type DoseChangeComparison = {
   otherChanges: DoseChange[];
 };
 
-/** Entering a medication that the user already took when the diary began is no change. */
-const listDiaryChanges = ({ plan, diaryStartDate }: Period): DoseChange[] =>
-  listDoseChanges(plan).filter(
-    ({ kind, medication }) => kind !== 'start' || medication.startDate > diaryStartDate,
+/** True when a schedule starts only because the user entered a medication that they already took. */
+const isExistingMedication = ({ medication, date }: DoseChange, period: Period): boolean => {
+  const { profile, diaryStartDate } = period;
+  const signUpDate = getLocalDate(toTime(profile.createdAt), profile.timezone);
+  // The first dose of a medication that starts today can be tomorrow's.
+  const isBackdated = medication.startDate < addDays(date, -1);
+  return (
+    isBackdated || medication.startDate <= diaryStartDate || medication.startDate === signUpDate
+  );
+};
+
+const listDiaryChanges = (period: Period): DoseChange[] =>
+  listDoseChanges(period.plan).filter(
+    change => change.kind !== 'start' || !isExistingMedication(change, period),
   );
 
 /** The changes to mark on the period's chart, oldest first. */

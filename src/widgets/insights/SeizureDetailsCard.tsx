@@ -17,12 +17,15 @@ export const SeizureDetailsCard = ({ insights }: SeizureDetailsCardProps) => {
       {durations && (
         <>
           <ValueRow label={t('details.median')} value={formatDuration(durations.medianSec)} />
-          <ValueRow label={t('details.long')} value={String(durations.longCount)} />
+          <ValueRow label={t('details.long')} value={t('number', { value: durations.longCount })} />
         </>
       )}
-      <ValueRow label={t('details.fromSleep')} value={String(fromSleepCount)} />
-      <ValueRow label={t('details.emergencyDoses')} value={String(emergencyDoseCount)} />
-      <ValueRow label={t('details.auras')} value={String(auraCount)} />
+      <ValueRow label={t('details.fromSleep')} value={t('number', { value: fromSleepCount })} />
+      <ValueRow
+        label={t('details.emergencyDoses')}
+        value={t('number', { value: emergencyDoseCount })}
+      />
+      <ValueRow label={t('details.auras')} value={t('number', { value: auraCount })} />
     </InsightCard>
   );
 };

@@ -21,7 +21,7 @@ export const TimeOfDayCard = ({ dayParts }: TimeOfDayCardProps) => {
             key={name}
             label={t(`dayParts.names.${name}`)}
             detail={t('formats.range', { from: formatTimeOfDay(from), to: formatTimeOfDay(to) })}
-            value={String(seizureCount)}
+            value={t('number', { value: seizureCount })}
             bar={{ fraction: seizureCount / totalCount, color: 'seizure' }}
           />
         ))}

@@ -26,15 +26,17 @@ const DayGroupRow = ({ label, group, color }: DayGroupRowProps) => {
   const { fontScale } = useWindowDimensions();
   return (
     <WrapRow style={styles.groupRow}>
-      <AppText variant="caption" style={{ minWidth: LABEL_WIDTH * fontScale }}>
-        {label}
-      </AppText>
+      <View style={{ minWidth: LABEL_WIDTH * fontScale }}>
+        <AppText variant="caption">{label}</AppText>
+      </View>
       <View style={styles.bar}>
         <ProgressBar fraction={getSeizureDayShare(group)} color={color} />
       </View>
-      <AppText variant="caption" style={[styles.value, { minWidth: VALUE_WIDTH * fontScale }]}>
-        {t('triggers.days', { seizureDayCount: group.seizureDayCount, count: group.dayCount })}
-      </AppText>
+      <View style={[styles.value, { minWidth: VALUE_WIDTH * fontScale }]}>
+        <AppText variant="caption">
+          {t('triggers.days', { seizureDayCount: group.seizureDayCount, count: group.dayCount })}
+        </AppText>
+      </View>
     </WrapRow>
   );
 };
@@ -90,5 +92,5 @@ const styles = StyleSheet.create({
   trigger: { gap: SPACING.xs },
   groupRow: { rowGap: 0 },
   bar: { flexGrow: 1, flexBasis: 64 },
-  value: { marginLeft: 'auto', textAlign: 'right' },
+  value: { marginLeft: 'auto', alignItems: 'flex-end' },
 });

@@ -23,15 +23,9 @@ const BAR_WIDTH_FRACTION = 0.68;
 /** The space above the top rule, and half the height of a count label. */
 const TOP_PADDING = 10;
 
-type AxisTextProps = { text: string; align: 'left' | 'center' | 'right' };
-
 // The chart has a text alternative, so its axes keep their size under large text.
-const AxisText = ({ text, align }: AxisTextProps) => (
-  <AppText
-    variant="caption"
-    maxFontSizeMultiplier={1}
-    style={[styles.axisText, { textAlign: align }]}
-  >
+const AxisText = ({ text }: { text: string }) => (
+  <AppText variant="caption" maxFontSizeMultiplier={1} style={styles.axisText}>
     {text}
   </AppText>
 );
@@ -77,7 +71,7 @@ export const WeeklyChart = ({
           <View style={[styles.countAxis, { height: height + 2 * TOP_PADDING }]}>
             {axisCounts.map(count => (
               <View key={count} style={styles.countLabel}>
-                <AxisText text={String(count)} align="right" />
+                <AxisText text={String(count)} />
               </View>
             ))}
           </View>
@@ -132,11 +126,13 @@ export const WeeklyChart = ({
             </View>
             <ChangeLines markers={markers} width={plotWidth} height={height + TOP_PADDING} />
             <View style={styles.dateAxis}>
-              <AxisText text={formatNearDate(weeks[0].range.from, today)} align="left" />
-              {weeks.length > 2 && (
-                <AxisText text={formatNearDate(middleWeek.range.from, today)} align="center" />
-              )}
-              <AxisText text={formatNearDate(today, today)} align="right" />
+              <View style={styles.firstDate}>
+                <AxisText text={formatNearDate(weeks[0].range.from, today)} />
+              </View>
+              {weeks.length > 2 && <AxisText text={formatNearDate(middleWeek.range.from, today)} />}
+              <View style={styles.lastDate}>
+                <AxisText text={formatNearDate(today, today)} />
+              </View>
             </View>
           </View>
         </View>
@@ -155,10 +151,12 @@ const styles = StyleSheet.create({
   axes: { flexDirection: 'row', gap: SPACING.sm },
   markerSpace: { paddingTop: MARKER_SIZE },
   countAxis: { justifyContent: 'space-between' },
-  countLabel: { flexDirection: 'row', alignItems: 'center', height: 2 * TOP_PADDING },
+  countLabel: { alignItems: 'flex-end', justifyContent: 'center', height: 2 * TOP_PADDING },
   plot: { flex: 1 },
   rule: { position: 'absolute', left: 0, right: 0, height: 1 },
   bars: { overflow: 'hidden', pointerEvents: 'none' },
   dateAxis: { flexDirection: 'row' },
-  axisText: { flexGrow: 1, fontSize: AXIS_FONT_SIZE },
+  firstDate: { flex: 1 },
+  lastDate: { flex: 1, alignItems: 'flex-end' },
+  axisText: { fontSize: AXIS_FONT_SIZE },
 });
