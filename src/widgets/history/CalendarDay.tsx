@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
-import { MarkerShape } from './MarkerShape';
+import { MARKER_SIZE, MarkerShape } from './MarkerShape';
 import type { LocalDate } from '../../domain/records';
 import type { HistoryDay } from '../../features/history/historyDays';
 import { getMonth, type Month } from '../../features/history/months';
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.badge,
     borderWidth: 1.5,
   },
-  markers: { flexDirection: 'row', height: 10 },
+  markers: { flexDirection: 'row', height: MARKER_SIZE },
 });

@@ -4,6 +4,8 @@ import type { Marker } from '../../features/history/historyDays';
 import type { ColorName } from '../../shared/theme/colors';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 
+export const MARKER_SIZE = 9;
+
 /** Paths in a 10 by 10 box. The shapes differ, so that no marker relies on its colour. */
 const SHAPES: Record<Marker, { path: string; color: ColorName }> = {
   seizure: { path: 'M5 0 10 5 5 10 0 5Z', color: 'seizure' },
@@ -21,7 +23,7 @@ type MarkerShapeProps = { marker: Marker; color?: ColorName };
 export const MarkerShape = ({ marker, color = SHAPES[marker].color }: MarkerShapeProps) => {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={10} height={10} viewBox="0 0 10 10">
+    <Svg aria-hidden width={MARKER_SIZE} height={MARKER_SIZE} viewBox="0 0 10 10">
       <Path d={SHAPES[marker].path} fill={colors[color]} fillRule="evenodd" />
     </Svg>
   );
