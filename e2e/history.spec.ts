@@ -115,3 +115,28 @@ test('a selected day takes a check-in', async ({ account, openPhone }) => {
     .poll(() => account.pullRecords('check_ins'))
     .toMatchObject([{ date: '2027-01-04', sleepHours: 7.5 }]);
 });
+
+test('a missed dose is corrected to taken from its row', async ({ account, openPhone }) => {
+  await account.pushRecords(plan);
+  const page = await openPhone({ account });
+  await pressButton(page, 'History');
+
+  await getDoseRows(page, 'Missed').click();
+  await page.getByRole('radio', { name: 'Taken', exact: true }).click();
+  await pressButton(page, 'Save');
+
+  await expect(getDoseRows(page, 'Taken')).toBeVisible();
+});
+
+test('Undo restores an event that was deleted from its row', async ({ account, openPhone }) => {
+  await account.pushRecords({ events: [buildEvent({ notes: 'At work' })] });
+  const page = await openPhone({ account });
+  await pressButton(page, 'History');
+  await pressButton(page, /^Seizure.*At work/);
+  await pressButton(page, 'Delete event');
+  await expectText(page, 'Nothing in January 2027');
+
+  await pressButton(page, 'Undo');
+
+  await expectText(page, 'At work');
+});

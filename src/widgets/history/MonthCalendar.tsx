@@ -37,7 +37,9 @@ const Legend = () => {
       {MARKERS.map(marker => (
         <View key={marker} style={styles.legendItem}>
           <MarkerShape marker={marker} />
-          <AppText variant="caption" maxFontSizeMultiplier={1.5}>{t(`markers.${marker}`)}</AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={1.5}>
+            {t(`markers.${marker}`)}
+          </AppText>
         </View>
       ))}
     </WrapRow>
