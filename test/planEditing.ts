@@ -41,7 +41,12 @@ const describeDose = ({ localDate, scheduledTime, timezone, amount, status }: Do
   `${localDate.slice(8)} ${getTimeOfDay(scheduledTime, timezone)} ${amount} ${status}`;
 
 /** Each dose as its day, time, amount and status: '10 08:00 100 due'. */
-export const describeDoses = (plan: Plan, context: EditContext, firstDay: number, lastDay = firstDay) =>
+export const describeDoses = (
+  plan: Plan,
+  context: EditContext,
+  firstDay: number,
+  lastDay = firstDay,
+) =>
   listDoses(plan, context.logs, { from: toDate(firstDay), to: toDate(lastDay) }, context.now).map(
     describeDose,
   );

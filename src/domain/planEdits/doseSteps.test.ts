@@ -1,6 +1,13 @@
 import { applyStepEdit, getStepSchedule } from './doseSteps';
+import { switchTimezone } from './travel';
 import { buildPlan } from '../../../test/builders';
-import { createContext, createTime, describeDoses, editMedication, toDate } from '../../../test/planEditing';
+import {
+  createContext,
+  createTime,
+  describeDoses,
+  editMedication,
+  toDate,
+} from '../../../test/planEditing';
 
 const context = createContext('10 07:00');
 const dailyPlan = buildPlan({ doseAmount: 25 });
@@ -8,7 +15,11 @@ const [{ seriesId, medicationId }] = dailyPlan.slots;
 const morning = doseAmount => ({ seriesId, timeOfDay: '08:00', doseAmount });
 
 const addStep = (plan, day, times, intervalDays = 1) =>
-  applyStepEdit(plan, { medicationId, removedDate: null, addedStep: { date: toDate(day), times, intervalDays } }, context);
+  applyStepEdit(
+    plan,
+    { medicationId, removedDate: null, addedStep: { date: toDate(day), times, intervalDays } },
+    context,
+  );
 
 const removeStep = (plan, day, editContext = context) =>
   applyStepEdit(plan, { medicationId, removedDate: toDate(day), addedStep: null }, editContext);
@@ -16,17 +27,25 @@ const removeStep = (plan, day, editContext = context) =>
 it('follows each step from its date', () => {
   const plan = addStep(addStep(dailyPlan, 12, [morning(75)]), 11, [morning(50)]);
 
-  expect(describeDoses(plan, context, 10, 12)).toEqual(['10 08:00 25 due', '11 08:00 50 due', '12 08:00 75 due']);
+  expect(describeDoses(plan, context, 10, 12)).toEqual([
+    '10 08:00 25 due',
+    '11 08:00 50 due',
+    '12 08:00 75 due',
+  ]);
 });
 
 it('moves a planned step to a time that is edited today', () => {
-  const plan = editMedication(addStep(dailyPlan, 11, [morning(50)]), context, { changedTimes: [{ seriesId, timeOfDay: '09:00' }] });
+  const plan = editMedication(addStep(dailyPlan, 11, [morning(50)]), context, {
+    changedTimes: [{ seriesId, timeOfDay: '09:00' }],
+  });
 
   expect(describeDoses(plan, context, 10, 11)).toEqual(['10 09:00 25 due', '11 09:00 50 due']);
 });
 
 it('keeps the amount of a planned step when today’s amount is edited', () => {
-  const plan = editMedication(addStep(dailyPlan, 11, [morning(50)]), context, { changedTimes: [{ seriesId, doseAmount: 30 }] });
+  const plan = editMedication(addStep(dailyPlan, 11, [morning(50)]), context, {
+    changedTimes: [{ seriesId, doseAmount: 30 }],
+  });
 
   expect(describeDoses(plan, context, 10, 11)).toEqual(['10 08:00 30 due', '11 08:00 50 due']);
 });
@@ -36,7 +55,11 @@ it('keeps the every-other-day rhythm across a step', () => {
 
   const plan = addStep({ ...dailyPlan, slots }, 13, [morning(50)], 2);
 
-  expect(describeDoses(plan, context, 10, 15)).toEqual(['10 08:00 25 due', '12 08:00 25 due', '14 08:00 50 due']);
+  expect(describeDoses(plan, context, 10, 15)).toEqual([
+    '10 08:00 25 due',
+    '12 08:00 25 due',
+    '14 08:00 50 due',
+  ]);
 });
 
 it('counts a new interval from the date of its step', () => {
@@ -46,18 +69,31 @@ it('counts a new interval from the date of its step', () => {
 });
 
 it('adds a time in one step and drops it in the next', () => {
-  const plan = addStep(addStep(dailyPlan, 11, [morning(25), createTime('20:00', 25)]), 12, [morning(25)]);
+  const plan = addStep(addStep(dailyPlan, 11, [morning(25), createTime('20:00', 25)]), 12, [
+    morning(25),
+  ]);
 
-  expect(describeDoses(plan, context, 11, 12)).toEqual(['11 08:00 25 due', '11 20:00 25 due', '12 08:00 25 due']);
+  expect(describeDoses(plan, context, 11, 12)).toEqual([
+    '11 08:00 25 due',
+    '11 20:00 25 due',
+    '12 08:00 25 due',
+  ]);
 });
 
 it('keeps a later step as it was entered when an earlier one is removed', () => {
   const evening = createTime('20:00', 25);
-  const steppedPlan = addStep(addStep(dailyPlan, 11, [morning(25), evening]), 12, [morning(50), evening]);
+  const steppedPlan = addStep(addStep(dailyPlan, 11, [morning(25), evening]), 12, [
+    morning(50),
+    evening,
+  ]);
 
   const plan = removeStep(steppedPlan, 11);
 
-  expect(describeDoses(plan, context, 11, 12)).toEqual(['11 08:00 25 due', '12 08:00 50 due', '12 20:00 25 due']);
+  expect(describeDoses(plan, context, 11, 12)).toEqual([
+    '11 08:00 25 due',
+    '12 08:00 50 due',
+    '12 20:00 25 due',
+  ]);
 });
 
 it('leaves no record behind when the only step is removed', () => {
@@ -68,16 +104,40 @@ it('leaves no record behind when the only step is removed', () => {
 
 it('keeps a time edit that starts on the date of a removed step', () => {
   const noon = createContext('10 12:00');
-  const editedPlan = editMedication(addStep(dailyPlan, 11, [morning(50)]), noon, { changedTimes: [{ seriesId, timeOfDay: '09:00' }] });
+  const editedPlan = editMedication(addStep(dailyPlan, 11, [morning(50)]), noon, {
+    changedTimes: [{ seriesId, timeOfDay: '09:00' }],
+  });
 
   expect(describeDoses(removeStep(editedPlan, 11, noon), noon, 11)).toEqual(['11 09:00 25 due']);
 });
 
 it('does not take the first morning of a medication added at midday for a step', () => {
   const noon = createContext('10 12:00');
-  const plan = editMedication({ ...dailyPlan, slots: [] }, noon, { addedTimes: [createTime('08:00'), createTime('20:00')] });
+  const plan = editMedication({ ...dailyPlan, slots: [] }, noon, {
+    addedTimes: [createTime('08:00'), createTime('20:00')],
+  });
 
   expect(getStepSchedule(plan, medicationId, noon.now).steps).toEqual([]);
+});
+
+it('allows no step on a date whose dose was missed in the previous zone', () => {
+  const evening = createContext('10 23:00');
+  const slots = [{ ...dailyPlan.slots[0], timeOfDay: '06:00', timezone: 'Australia/Lord_Howe' }];
+  const plan = switchTimezone({ ...dailyPlan, slots }, evening.timezone, evening);
+
+  expect(getStepSchedule(plan, medicationId, evening.now).base.date).toBe(toDate(12));
+});
+
+it('adds a step after one whose only time was removed', () => {
+  const evening = createTime('20:00');
+  const twoTimePlan = editMedication(dailyPlan, context, { addedTimes: [evening] });
+  const editedPlan = editMedication(addStep(twoTimePlan, 12, [morning(25)]), context, {
+    removedSeriesIds: [seriesId],
+  });
+
+  const plan = addStep(editedPlan, 14, [evening]);
+
+  expect(describeDoses(plan, context, 12, 14)).toEqual(['14 20:00 100 due']);
 });
 
 it('refuses a step that would change today', () => {

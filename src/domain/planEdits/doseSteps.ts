@@ -1,4 +1,10 @@
-import { type EditContext, getDayStart, hasFields } from './editContext';
+import {
+  type EditContext,
+  getDayStart,
+  getLaterDate,
+  getNearRange,
+  hasFields,
+} from './editContext';
 import { getCurrentDate, listRunningSlots } from './runningSeries';
 import { addStop, endStops, isStoppedIndefinitely } from './stops';
 import { type DoseTime, listVersions, putVersion } from './versions';
@@ -13,6 +19,7 @@ import {
   type Regimen,
   selectMedicationPlan,
 } from '../regimens';
+import { listScheduledDoses } from '../schedule';
 
 /** The whole regimen from `date` until the next step. */
 export type DoseStep = { date: LocalDate; regimen: Regimen };
@@ -33,7 +40,11 @@ export type StepEdit = {
 };
 
 const getBaseStep = (plan: Plan, medicationId: string, now: number): DoseStep => {
-  const currentDate = getCurrentDate(plan, medicationId, now);
+  // After a switch to a zone further west, a dose dated tomorrow can be past already.
+  const currentDate = listScheduledDoses(plan, getNearRange(now))
+    .filter(dose => dose.scheduledTime <= now)
+    .map(dose => dose.localDate)
+    .reduce(getLaterDate, getCurrentDate(plan, medicationId, now));
   const lastDate = addDays(currentDate, isTransitionDate(plan, medicationId, currentDate) ? 1 : 0);
   const date = addDays(lastDate, 1);
   const nextSlots = listVersionsInForce(plan.slots, date);
@@ -59,9 +70,6 @@ export const getStepSchedule = (plan: Plan, medicationId: string, now: number): 
   }
   return { base, steps };
 };
-
-export const findPreviousStep = ({ base, steps }: StepSchedule, date: LocalDate): DoseStep =>
-  steps.findLast(step => step.date < date) ?? base;
 
 /** Removes the versions and the series stops that take effect on `date` or later. */
 const clearSteps = (plan: Plan, medicationId: string, date: LocalDate, timezone: string): Plan => {
@@ -112,17 +120,24 @@ const writeStep = (
 /** A step that keeps the interval keeps its rhythm. A new interval counts from the step's date. */
 export const createStep = (
   { date, intervalDays, times }: StepInput,
-  previousRegimen: Regimen,
-): DoseStep => ({
-  date,
-  regimen: times.map(time => {
-    const previous =
-      previousRegimen.find(slot => slot.seriesId === time.seriesId) ?? previousRegimen[0];
-    const anchorDate =
-      previous.intervalDays === intervalDays ? (previous.anchorDate ?? previous.startDate) : date;
-    return { ...previous, ...time, intervalDays, anchorDate };
-  }),
-});
+  { base, steps }: StepSchedule,
+): DoseStep => {
+  const earlierSlots = [base, ...steps.filter(step => step.date < date)].flatMap(
+    step => step.regimen,
+  );
+  return {
+    date,
+    regimen: times.map(time => {
+      const previous = earlierSlots.at(-1);
+      if (!previous) {
+        throw new RangeError(`no series runs before step date ${date}`);
+      }
+      const anchorDate =
+        previous.intervalDays === intervalDays ? (previous.anchorDate ?? previous.startDate) : date;
+      return { ...previous, ...time, intervalDays, anchorDate };
+    }),
+  };
+};
 
 /** Adds, replaces or removes one step. Every other step keeps its date and amounts. */
 export const applyStepEdit = (
@@ -136,8 +151,7 @@ export const applyStepEdit = (
     if (addedStep.date < base.date) {
       throw new RangeError(`step date ${addedStep.date} is before the earliest date ${base.date}`);
     }
-    const previous = findPreviousStep({ base, steps }, addedStep.date);
-    steps.push(createStep(addedStep, previous.regimen));
+    steps.push(createStep(addedStep, { base, steps }));
   }
   const timeline = steps.some(step => step.date === base.date) ? steps : [base, ...steps];
   const scheduleTimezone = base.regimen.at(0)?.timezone ?? timezone;

@@ -1,17 +1,28 @@
 import { buildDoseLog, buildPlan } from '../../../test/builders';
-import { createContext, createTime, describeDoses, editMedication, takeDose } from '../../../test/planEditing';
+import {
+  createContext,
+  createTime,
+  describeDoses,
+  editMedication,
+  takeDose,
+} from '../../../test/planEditing';
 import { listDoseChanges } from '../doseChanges';
 import { listEditableSlots } from './runningSeries';
 
 const EMPTY_PLAN = { medications: [], slots: [], stops: [] };
 
 const changeTime = (plan, context, fields) =>
-  editMedication(plan, context, { changedTimes: [{ seriesId: plan.slots[0].seriesId, ...fields }] });
+  editMedication(plan, context, {
+    changedTimes: [{ seriesId: plan.slots[0].seriesId, ...fields }],
+  });
 
 describe('a new medication', () => {
   const context = createContext('10 15:00');
   const addMedication = edit =>
-    editMedication(EMPTY_PLAN, context, { addedTimes: [createTime('08:00'), createTime('20:00')], ...edit });
+    editMedication(EMPTY_PLAN, context, {
+      addedTimes: [createTime('08:00'), createTime('20:00')],
+      ...edit,
+    });
 
   it('creates no missed dose from a backdated start', () => {
     const plan = addMedication({ fields: { startDate: '2019-03-01' } });
@@ -22,7 +33,10 @@ describe('a new medication', () => {
   it('includes today’s earlier doses on request', () => {
     const plan = addMedication({ includesEarlierDoses: true });
 
-    expect(describeDoses(plan, context, 9, 10)).toEqual(['10 08:00 100 missed', '10 20:00 100 due']);
+    expect(describeDoses(plan, context, 9, 10)).toEqual([
+      '10 08:00 100 missed',
+      '10 20:00 100 due',
+    ]);
   });
 
   it('is due from its start date to its end date', () => {
@@ -35,11 +49,16 @@ describe('a new medication', () => {
     ['2027-01-12', '2027-01-14', '14 08:00 100 due'],
     ['2027-01-14', '2027-01-10', '10 20:00 100 due'],
     ['2027-01-10', '2027-01-14', '14 08:00 100 due'],
-  ])('moves its first dose when the start changes from %s to %s', (oldDate, startDate, expected) => {
-    const plan = editMedication(addMedication({ fields: { startDate: oldDate } }), context, { fields: { startDate } });
+  ])(
+    'moves its first dose when the start changes from %s to %s',
+    (oldDate, startDate, expected) => {
+      const plan = editMedication(addMedication({ fields: { startDate: oldDate } }), context, {
+        fields: { startDate },
+      });
 
-    expect(describeDoses(plan, context, 1, 20)[0]).toBe(expected);
-  });
+      expect(describeDoses(plan, context, 1, 20)[0]).toBe(expected);
+    },
+  );
 });
 
 describe('changing a time or an amount', () => {
@@ -48,7 +67,10 @@ describe('changing a time or an amount', () => {
 
     const plan = changeTime(buildPlan({ timeOfDay: '16:00' }), context, { timeOfDay: '17:50' });
 
-    expect(describeDoses(plan, context, 9, 10)).toEqual(['09 16:00 100 missed', '10 17:50 100 due']);
+    expect(describeDoses(plan, context, 9, 10)).toEqual([
+      '09 16:00 100 missed',
+      '10 17:50 100 due',
+    ]);
   });
 
   it('adds no second dose when today’s is taken', () => {
@@ -57,7 +79,10 @@ describe('changing a time or an amount', () => {
 
     const plan = changeTime(oldPlan, context, { timeOfDay: '17:50' });
 
-    expect(describeDoses(plan, context, 10, 11)).toEqual(['10 16:00 100 taken', '11 17:50 100 due']);
+    expect(describeDoses(plan, context, 10, 11)).toEqual([
+      '10 16:00 100 taken',
+      '11 17:50 100 due',
+    ]);
   });
 
   it.each([
@@ -76,7 +101,9 @@ describe('changing a time or an amount', () => {
 
     const plan = changeTime(buildPlan({}), context, { timeOfDay: '09:00', doseAmount: 150 });
 
-    expect(listEditableSlots(plan, plan.medications[0].id, context)).toMatchObject([{ timeOfDay: '09:00', doseAmount: 150 }]);
+    expect(listEditableSlots(plan, plan.medications[0].id, context)).toMatchObject([
+      { timeOfDay: '09:00', doseAmount: 150 },
+    ]);
   });
 
   it('keeps earlier amounts and makes one dose change', () => {
@@ -104,9 +131,15 @@ describe('removing and adding a time', () => {
     const oldPlan = buildPlan({});
     const context = createContext('10 08:30', takeDose(oldPlan, 0, 10));
 
-    const plan = editMedication(oldPlan, context, { removedSeriesIds: [oldPlan.slots[0].seriesId], addedTimes: [createTime('09:00')] });
+    const plan = editMedication(oldPlan, context, {
+      removedSeriesIds: [oldPlan.slots[0].seriesId],
+      addedTimes: [createTime('09:00')],
+    });
 
-    expect(describeDoses(plan, context, 10, 11)).toEqual(['10 08:00 100 taken', '11 09:00 100 due']);
+    expect(describeDoses(plan, context, 10, 11)).toEqual([
+      '10 08:00 100 taken',
+      '11 09:00 100 due',
+    ]);
   });
 
   it('gives a stopped series to the nearest added time', () => {
@@ -123,12 +156,18 @@ describe('removing and adding a time', () => {
 
   it('does not bring back the old time of a series that stopped days ago', () => {
     const oldPlan = buildPlan({ timeOfDay: '20:00' }, { timeOfDay: '22:00' });
-    const stoppedPlan = editMedication(oldPlan, createContext('05 12:00'), { removedSeriesIds: [oldPlan.slots[0].seriesId] });
+    const stoppedPlan = editMedication(oldPlan, createContext('05 12:00'), {
+      removedSeriesIds: [oldPlan.slots[0].seriesId],
+    });
     const context = createContext('10 15:00');
 
     const plan = editMedication(stoppedPlan, context, { addedTimes: [createTime('08:00', 50)] });
 
-    expect(describeDoses(plan, context, 10, 11)).toEqual(['10 22:00 100 due', '11 08:00 50 due', '11 22:00 100 due']);
+    expect(describeDoses(plan, context, 10, 11)).toEqual([
+      '10 22:00 100 due',
+      '11 08:00 50 due',
+      '11 22:00 100 due',
+    ]);
   });
 });
 
@@ -146,7 +185,10 @@ describe('stopping and resuming', () => {
 
   it('keeps a missed dose that follows a snoozed one', () => {
     const oldPlan = buildPlan({}, { timeOfDay: '09:00' });
-    const snooze = buildDoseLog(oldPlan.slots[0], '2027-01-10', { status: 'snoozed', actedAt: '2027-01-10T12:25:00.000Z' });
+    const snooze = buildDoseLog(oldPlan.slots[0], '2027-01-10', {
+      status: 'snoozed',
+      actedAt: '2027-01-10T12:25:00.000Z',
+    });
     const context = createContext('10 12:30', [snooze]);
 
     const plan = editMedication(oldPlan, context, { fields: { archived: true } });
@@ -165,16 +207,23 @@ describe('stopping and resuming', () => {
   });
 
   it('creates no missed dose when an ended course is extended', () => {
-    const endedPlan = editMedication(buildPlan({}), createContext('05 12:00'), { fields: { endDate: '2027-01-10' } });
+    const endedPlan = editMedication(buildPlan({}), createContext('05 12:00'), {
+      fields: { endDate: '2027-01-10' },
+    });
     const context = createContext('15 07:00');
 
     const plan = editMedication(endedPlan, context, { fields: { endDate: null } });
 
-    expect(describeDoses(plan, context, 10, 15)).toEqual(['10 08:00 100 missed', '15 08:00 100 due']);
+    expect(describeDoses(plan, context, 10, 15)).toEqual([
+      '10 08:00 100 missed',
+      '15 08:00 100 due',
+    ]);
   });
 
   it('brings back the open dose when an archive is undone at once', () => {
-    const archivedPlan = editMedication(buildPlan({}), createContext('10 08:30'), { fields: { archived: true } });
+    const archivedPlan = editMedication(buildPlan({}), createContext('10 08:30'), {
+      fields: { archived: true },
+    });
     const context = createContext('10 08:35');
 
     const plan = editMedication(archivedPlan, context, { fields: { archived: false } });
@@ -183,7 +232,9 @@ describe('stopping and resuming', () => {
   });
 
   it('keeps the end date through an archive and a restore', () => {
-    const archivedPlan = editMedication(buildPlan({}), createContext('05 12:00'), { fields: { endDate: '2027-01-11', archived: true } });
+    const archivedPlan = editMedication(buildPlan({}), createContext('05 12:00'), {
+      fields: { endDate: '2027-01-11', archived: true },
+    });
     const context = createContext('10 12:00');
 
     const plan = editMedication(archivedPlan, context, { fields: { archived: false } });

@@ -8,7 +8,9 @@ const NEW_YORK = 'America/New_York';
 const LONDON = 'Europe/London';
 
 describe('a flight from New York to London', () => {
-  const plan = buildPlan(...['08:00', '20:00'].map(timeOfDay => ({ timeOfDay, timezone: NEW_YORK })));
+  const plan = buildPlan(
+    ...['08:00', '20:00'].map(timeOfDay => ({ timeOfDay, timezone: NEW_YORK })),
+  );
   const logs = plan.slots.map(slot => buildDoseLog(slot, '2027-06-10'));
   const context = { now: toTime('2027-06-11T06:00Z'), timezone: LONDON, logs };
 
@@ -22,7 +24,10 @@ describe('a flight from New York to London', () => {
   });
 
   it('puts the next dose 7 hours after the last in local time', () => {
-    expect(describeNextDose(switchTimezone(plan, LONDON, context))).toEqual(['2027-06-11T07:00:00.000Z', 7]);
+    expect(describeNextDose(switchTimezone(plan, LONDON, context))).toEqual([
+      '2027-06-11T07:00:00.000Z',
+      7,
+    ]);
   });
 
   it('puts the next dose 12 hours after the last in home time', () => {
@@ -41,7 +46,9 @@ describe('a flight from New York to London', () => {
 
 it.each([NEW_YORK, 'Asia/Tokyo'])('ends a course on the same dose after a switch to %s', zone => {
   const context = createContext('10 07:00');
-  const plan = editMedication(buildPlan({}, { timeOfDay: '20:00' }), context, { fields: { endDate: '2027-01-14' } });
+  const plan = editMedication(buildPlan({}, { timeOfDay: '20:00' }), context, {
+    fields: { endDate: '2027-01-14' },
+  });
 
   const doses = describeDoses(switchTimezone(plan, zone, context), context, 14, 16);
 

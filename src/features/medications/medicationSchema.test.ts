@@ -2,7 +2,13 @@ import { createMedicationValues } from './medicationForm';
 import { createMedicationSchema } from './medicationSchema';
 import { buildMedication } from '../../../test/builders';
 
-const VALID_VALUES = createMedicationValues({ medication: buildMedication(), slots: [], remainingAmount: null, hasBegun: false, today: '2027-01-10' });
+const VALID_VALUES = createMedicationValues({
+  medication: buildMedication(),
+  slots: [],
+  remainingAmount: null,
+  hasBegun: false,
+  today: '2027-01-10',
+});
 const [time] = VALID_VALUES.times;
 
 const validate = fields => {

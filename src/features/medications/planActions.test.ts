@@ -13,7 +13,13 @@ const slot = buildSlot(medication, { timeOfDay: '20:00' });
 const RECORDS = { medications: [medication], schedule_slots: [slot] };
 
 const openForm = ({ medications, slots }) =>
-  createMedicationValues({ medication: medications[0], slots, remainingAmount: medications[0].supplyAmount, hasBegun: true, today: '2027-01-10' });
+  createMedicationValues({
+    medication: medications[0],
+    slots,
+    remainingAmount: medications[0].supplyAmount,
+    hasBegun: true,
+    today: '2027-01-10',
+  });
 
 const toEdit = (initialValues, values) =>
   toMedicationEdit({ medicationId, isNew: false }, initialValues, { ...initialValues, ...values });
@@ -30,7 +36,11 @@ it('keeps what another phone changed while the form was open', async () => {
     schedule_slots: [{ ...slot, doseAmount: 150 }],
   });
 
-  await saveMedication(database, clock, toEdit(initialValues, { strength: '50', times: movedTimes }));
+  await saveMedication(
+    database,
+    clock,
+    toEdit(initialValues, { strength: '50', times: movedTimes }),
+  );
 
   const plan = await database.read(readPlan);
   expect(plan.medications).toMatchObject([{ name: 'Lamictal', strength: 50 }]);
@@ -53,9 +63,17 @@ it('reopens fractional amounts unchanged', async () => {
   const { database, clock } = await createTestDevice({ medications: [medication] });
   const blankValues = openForm({ medications: [medication], slots: [] });
 
-  await saveMedication(database, clock, toEdit(blankValues, { strength: '2,75', supply: '1000.5' }));
+  await saveMedication(
+    database,
+    clock,
+    toEdit(blankValues, { strength: '2,75', supply: '1000.5' }),
+  );
 
-  expect(openForm(await database.read(readPlan))).toMatchObject({ strength: '2.75', supply: '1000.5', times: [{ amount: '2.75' }] });
+  expect(openForm(await database.read(readPlan))).toMatchObject({
+    strength: '2.75',
+    supply: '1000.5',
+    times: [{ amount: '2.75' }],
+  });
 });
 
 it('dates a supply count at the save', async () => {
@@ -63,11 +81,16 @@ it('dates a supply count at the save', async () => {
 
   await saveMedication(database, clock, toEdit(initialValues, { supply: '2800' }));
 
-  expect((await database.read(readPlan)).medications[0].supplyCountedAt).toBe('2027-01-10T12:00:00.000Z');
+  expect((await database.read(readPlan)).medications[0].supplyCountedAt).toBe(
+    '2027-01-10T12:00:00.000Z',
+  );
 });
 
 it('refuses a new unit once a dose is logged', async () => {
-  const { database, clock } = await createTestDevice({ ...RECORDS, dose_logs: [buildDoseLog(slot, '2027-01-09')] });
+  const { database, clock } = await createTestDevice({
+    ...RECORDS,
+    dose_logs: [buildDoseLog(slot, '2027-01-09')],
+  });
 
   const result = await saveMedication(database, clock, toEdit(initialValues, { unit: 'mL' }));
 
@@ -87,7 +110,11 @@ describe('on a phone in Tokyo', () => {
   ])('schedules in %s when there is %s schedule', async (expected, _name, records) => {
     const { database, clock } = await createTestDevice(records, { timezone: 'Asia/Tokyo' });
 
-    await saveMedication(database, clock, { medicationId: createRandomId(), fields: { name: 'Lacosamide' }, addedTimes: [createTime('08:00')] });
+    await saveMedication(database, clock, {
+      medicationId: createRandomId(),
+      fields: { name: 'Lacosamide' },
+      addedTimes: [createTime('08:00')],
+    });
 
     expect(await readZones(database)).toEqual({ profile: expected, lastSlot: expected });
   });

@@ -14,7 +14,6 @@ import { LIMITS } from '../../domain/limits';
 import {
   createStep,
   type DoseStep,
-  findPreviousStep,
   getStepSchedule,
   type StepInput,
   type StepSchedule,
@@ -104,6 +103,6 @@ export const createStepSchema = (values: StepValues, limits: StepLimits): Schema
 
 /** A step that repeats the one before it would not be stored. */
 export const isStepRedundant = (input: StepInput, schedule: StepSchedule): boolean => {
-  const { regimen } = findPreviousStep(schedule, input.date);
-  return listChangedSlots(regimen, createStep(input, regimen).regimen).length === 0;
+  const { regimen } = schedule.steps.findLast(step => step.date < input.date) ?? schedule.base;
+  return listChangedSlots(regimen, createStep(input, schedule).regimen).length === 0;
 };

@@ -39,7 +39,7 @@ const StepPill = ({ medication, regimen, step }: StepPillProps) => {
       label={t('pills.step', {
         dosage: isOneAmountOnSameDays
           ? formatAmount(firstSlot.doseAmount, medication)
-          : formatDosage(step.regimen, medication),
+          : formatDosage(step.regimen, medication) || t('steps.noDoses'),
         date: formatInlineDate(step.date, today),
       })}
     />

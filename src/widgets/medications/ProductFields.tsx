@@ -2,12 +2,12 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { MILLILITRE_UNIT } from '../../domain/amounts';
+import { MILLILITRE_UNIT, readAmount } from '../../domain/amounts';
 import { MEDICATION_CATEGORIES } from '../../domain/records';
 import { getUnitLabel } from '../../features/medications/formatSchedule';
 import { MASS_UNITS, type MedicationValues } from '../../features/medications/medicationForm';
 import { type NameSuggestion, suggestNames } from '../../features/medications/medicationNames';
-import { COUNTED_UNITS } from '../../shared/localization/formatValues';
+import { COUNTED_UNITS, formatAmount } from '../../shared/localization/formatValues';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { Chip } from '../../shared/ui/Chip';
@@ -27,7 +27,12 @@ export const ProductFields = ({ isNew, isUnitFixed }: ProductFieldsProps) => {
   const { t } = useTranslation(['medications', 'common']);
   const { fontScale } = useWindowDimensions();
   const { control, formState, setValue, setFocus } = useFormContext<MedicationValues>();
-  const [name, category, unit] = useWatch({ control, name: ['name', 'category', 'unit'] });
+  const [name, category, unit, strengthText, concentrationText] = useWatch({
+    control,
+    name: ['name', 'category', 'unit', 'strength', 'concentration'],
+  });
+  const strength = readAmount(strengthText);
+  const concentrationMgPerMl = readAmount(concentrationText);
   const suggestions = formState.dirtyFields.name ? suggestNames(name) : [];
   const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
   // An imported medication can have any unit, or none.
@@ -96,7 +101,13 @@ export const ProductFields = ({ isNew, isUnitFixed }: ProductFieldsProps) => {
           control={control}
           name="concentration"
           label={t('form.concentration')}
-          hint={isUnitFixed ? undefined : t('form.concentrationHint')}
+          hint={
+            strength && concentrationMgPerMl
+              ? t('form.liquidDose', {
+                  amount: formatAmount(strength, { unit, concentrationMgPerMl }),
+                })
+              : t('form.concentrationHint')
+          }
           icon={isUnitFixed ? 'lock' : undefined}
           suffix={t('form.concentrationUnit')}
           inputMode="decimal"

@@ -17,13 +17,16 @@ import { Card } from '../../shared/ui/Card';
 import { Notice } from '../../shared/ui/Notice';
 import { useToast } from '../../shared/ui/ToastProvider';
 
-type ChoiceProps = { label: string; nextDoses: NextDose[]; onPress: () => void };
+type ChoiceProps = { title: string; label: string; nextDoses: NextDose[]; onPress: () => void };
 
-const Choice = ({ label, nextDoses, onPress }: ChoiceProps) => {
+const Choice = ({ title, label, nextDoses, onPress }: ChoiceProps) => {
   const { t } = useTranslation('medications');
   const { timezone, today } = useNow();
   return (
     <Card style={styles.choice}>
+      <AppText variant="strong" role="heading">
+        {title}
+      </AppText>
       {nextDoses.map(({ dose, gapMs }) => (
         <View key={dose.key}>
           <AppText variant="control">{dose.medication.name}</AppText>
@@ -68,11 +71,13 @@ export const TravelChoices = ({ records, homeTimezone, onKeep }: TravelChoicesPr
       message={t('travel.message', zones)}
     >
       <Choice
+        title={t('travel.switchTitle')}
         label={t('travel.switch', zones)}
         nextDoses={listNextDoses(switchTimezone(records.plan, timezone, context), context)}
         onPress={confirmSwitch}
       />
       <Choice
+        title={t('travel.keepTitle')}
         label={t('travel.keep', zones)}
         nextDoses={listNextDoses(records.plan, context)}
         onPress={onKeep}

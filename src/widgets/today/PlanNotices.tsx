@@ -1,48 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { DoseChange } from '../../domain/doseChanges';
-import type { Medication, Plan } from '../../domain/records';
-import { getExactRegimen } from '../../domain/regimens';
+import type { Medication } from '../../domain/records';
 import { isExpiryNear, isSupplyLow, listSupplies } from '../../domain/supply';
 import {
   formatExpiry,
   formatInlineDate,
   formatSupply,
 } from '../../features/medications/formatSchedule';
-import { hasEnded, listChangesOfDay } from '../../features/medications/medicationSummary';
+import { hasEnded } from '../../features/medications/medicationSummary';
 import { useOverviewRecords } from '../../features/medications/planQueries';
 import { useSetting } from '../../shared/database/databaseHooks';
 import { IS_RESTORING } from '../../shared/database/sharedSettings';
-import { formatRegimen } from '../../shared/localization/formatPlan';
 import { joinDetails } from '../../shared/localization/formatValues';
 import { useNow } from '../../shared/services/useNow';
 import { Badge } from '../../shared/ui/Badge';
 import { ListCard } from '../../shared/ui/Card';
 import type { IconName } from '../../shared/ui/icons';
 import { ListRow } from '../../shared/ui/ListRow';
-import { Notice } from '../../shared/ui/Notice';
-
-const ChangeNotice = ({ plan, change }: { plan: Plan; change: DoseChange }) => {
-  const { t } = useTranslation('medications');
-  const { medication, kind, date, before } = change;
-  const regimen = getExactRegimen(plan, medication.id, date);
-  return (
-    <Notice
-      tone="accent"
-      icon="calendar-days"
-      title={t(`notices.${kind}`, { name: medication.name })}
-      message={[
-        regimen.length > 0 &&
-          t('notices.todayRegimen', { regimen: formatRegimen(regimen, medication) }),
-        before.length > 0 &&
-          t('notices.previousRegimen', { regimen: formatRegimen(before, medication) }),
-      ]
-        .filter(Boolean)
-        .join('\n')}
-    />
-  );
-};
 
 type SupplyRowProps = { medication: Medication; icon: IconName; title: string; subtitle: string };
 
@@ -67,7 +42,6 @@ export const PlanNotices = () => {
   if (!records || isRestoring !== false) {
     return null;
   }
-  const { plan } = records;
 
   const supplyRows = listSupplies(records, now, today)
     .filter(supply => isSupplyLow(supply) && !hasEnded(supply.medication, today))
@@ -85,7 +59,7 @@ export const PlanNotices = () => {
         ])}
       />
     ));
-  const expiryRows = plan.medications.flatMap(medication =>
+  const expiryRows = records.plan.medications.flatMap(medication =>
     medication.category === 'emergency' &&
     medication.expiryDate &&
     isExpiryNear(medication, today) ? (
@@ -102,12 +76,5 @@ export const PlanNotices = () => {
   );
   const rows = [...expiryRows, ...supplyRows];
 
-  return (
-    <>
-      {listChangesOfDay(plan, today).map(change => (
-        <ChangeNotice key={change.medication.id} plan={plan} change={change} />
-      ))}
-      {rows.length > 0 && <ListCard>{rows}</ListCard>}
-    </>
-  );
+  return rows.length === 0 ? null : <ListCard>{rows}</ListCard>;
 };
