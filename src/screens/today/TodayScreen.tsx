@@ -8,6 +8,7 @@ import { LightStatusBar } from '../../shared/ui/LightStatusBar';
 import { SyncNotices } from '../../widgets/sync/SyncNotices';
 import { CheckInCard } from '../../widgets/today/CheckInCard';
 import { DeviceEventPrompt } from '../../widgets/today/DeviceEventPrompt';
+import { DoseChangeNotices } from '../../widgets/today/DoseChangeNotices';
 import { PlanNotices } from '../../widgets/today/PlanNotices';
 import { RecentEvents } from '../../widgets/today/RecentEvents';
 import { ReminderNotices } from '../../widgets/today/ReminderNotices';
@@ -33,6 +34,7 @@ export const TodayScreen = () => {
         <TravelPrompt />
         <SyncNotices />
         <DeviceEventPrompt />
+        <DoseChangeNotices />
         <TodayDoses />
         <PlanNotices />
         <CheckInCard />
