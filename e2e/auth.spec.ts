@@ -165,5 +165,7 @@ test('keeps an unsynced change through an offline sign-out', async ({ account, o
   await setOnline(page, true);
   await signIn(page, account);
 
-  await expect.poll(() => account.pullRecords('profiles')).toMatchObject([{ displayName: 'Samira' }]);
+  await expect
+    .poll(() => account.pullRecords('profiles'))
+    .toMatchObject([{ displayName: 'Samira' }]);
 });

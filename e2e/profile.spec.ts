@@ -127,7 +127,10 @@ test('signs out another phone by its name', async ({ account, openPhone }) => {
   const [page, otherPage] = [await openPhone({ account }), await openPhone({ account })];
   await openProfileRow(otherPage, 'Phone name');
   await fillField(otherPage, 'Name', 'Dad’s phone');
-  await Promise.all([otherPage.waitForResponse('**/sessions/current'), pressButton(otherPage, 'Save')]);
+  await Promise.all([
+    otherPage.waitForResponse('**/sessions/current'),
+    pressButton(otherPage, 'Save'),
+  ]);
   await setOnline(otherPage, false);
 
   await openProfileRow(page, 'Signed-in devices');
