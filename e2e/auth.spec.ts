@@ -49,7 +49,7 @@ test('signs up with a pasted code and keeps the onboarding details', async ({ op
   await fillField(page, 'Diagnosis (optional)', 'Focal epilepsy');
   await pressButton(page, 'Continue');
   await pressButton(page, 'Allow notifications');
-  await skipOnboarding(page, 3);
+  await skipOnboarding(page);
   await openTab(page, 'Profile');
 
   await expect(page.getByRole('button', { name: 'Alex Morgan Focal epilepsy' })).toBeVisible();
