@@ -50,7 +50,10 @@ export const startSignUp = async (page: Page, credentials: Credentials) => {
 /** Skips each remaining step, and waits for Today. */
 export const skipOnboarding = (page: Page) =>
   expect(async () => {
-    await page.getByRole('button', { name: 'Skip for now' }).or(page.getByRole('tab', { name: 'Today' })).click();
+    await page
+      .getByRole('button', { name: 'Skip for now' })
+      .or(page.getByRole('tab', { name: 'Today' }))
+      .click();
     expect(await page.getByRole('tab', { name: 'Today' }).isVisible()).toBe(true);
   }).toPass();
 

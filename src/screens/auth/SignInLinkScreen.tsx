@@ -8,11 +8,10 @@ import { NEW_PASSWORD_SCHEMA } from '../../features/auth/authSchemas';
 import { signInWithCode } from '../../features/auth/signIn';
 import type { AuthScreenProps } from '../../shared/navigation/authRoutes';
 import { useServices } from '../../shared/services/servicesContext';
-import { Badge } from '../../shared/ui/Badge';
 import { Button } from '../../shared/ui/Button';
-import { ListRow } from '../../shared/ui/ListRow';
 import { SwitchRow } from '../../shared/ui/SwitchRow';
 import { PasswordField } from '../../widgets/auth/CredentialFields';
+import { FactList } from '../../widgets/auth/FactList';
 import { RequestForm } from '../../widgets/auth/RequestForm';
 
 /**
@@ -44,7 +43,7 @@ export const SignInLinkScreen = ({ navigation, route }: AuthScreenProps<'SignInL
       isBusy={signIn.isPending}
       error={signIn.error}
     >
-      <ListRow leading={<Badge tone="accent" icon="mail" />} title={email} />
+      <FactList facts={[{ icon: 'mail', title: email }]} />
       <SwitchRow
         title={t('link.setPassword')}
         subtitle={t('link.setPasswordHint')}

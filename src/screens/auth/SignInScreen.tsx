@@ -24,12 +24,14 @@ export const SignInScreen = ({ navigation, route }: AuthScreenProps<'SignIn'>) =
   const codeRequest = useCodeRequest();
   const signIn = useMutation({
     mutationFn: (credentials: Credentials) => signInWithPassword(services, credentials),
-    onMutate: () => codeRequest.reset(),
   });
   const submitForm = handleSubmit(credentials => signIn.mutate(credentials));
 
+  const clearRequestError = (): void =>
+    [signIn, codeRequest].filter(request => request.isError).forEach(request => request.reset());
+
   const requestLink = async (): Promise<void> => {
-    signIn.reset();
+    clearRequestError();
     clearErrors('password');
     if (await trigger('email', { shouldFocus: true })) {
       const { email } = EMAIL_SCHEMA.cast({ email: getValues('email') });
@@ -48,8 +50,18 @@ export const SignInScreen = ({ navigation, route }: AuthScreenProps<'SignIn'>) =
       isBusy={signIn.isPending}
       error={signIn.error ?? codeRequest.error}
     >
-      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
-      <PasswordField control={control} name="password" onSubmitEditing={() => submitForm()} />
+      <EmailField
+        control={control}
+        name="email"
+        onChangeText={clearRequestError}
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        onChangeText={clearRequestError}
+        onSubmitEditing={() => submitForm()}
+      />
       <Button
         variant="plain"
         size="small"

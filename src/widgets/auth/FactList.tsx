@@ -1,16 +1,17 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../shared/theme/colors';
+import { SPACING } from '../../shared/theme/metrics';
 import { Badge } from '../../shared/ui/Badge';
 import type { IconName } from '../../shared/ui/icons';
 import { ListRow } from '../../shared/ui/ListRow';
 
-type Fact = { icon: IconName; title: string; message: string };
+type Fact = { icon: IconName; title: string; message?: string };
 type FactListProps = { facts: readonly Fact[]; tone?: Tone };
 
 /** What an action will do, read before the user starts it. */
 export const FactList = ({ facts, tone = 'accent' }: FactListProps) => (
-  <View>
+  <View style={styles.list}>
     {facts.map(({ icon, title, message }) => (
       <ListRow
         key={title}
@@ -21,3 +22,7 @@ export const FactList = ({ facts, tone = 'accent' }: FactListProps) => (
     ))}
   </View>
 );
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.xs },
+});

@@ -1,7 +1,7 @@
 import { describeAuthError } from '../../features/auth/describeAuthError';
-import { Notice } from '../../shared/ui/Notice';
+import { FieldError } from '../../shared/ui/fields/Field';
 
 type RequestErrorProps = { error: Error | null };
 
 export const RequestError = ({ error }: RequestErrorProps) =>
-  error && <Notice isAlert tone="error" icon="circle-alert" message={describeAuthError(error)} />;
+  error && <FieldError message={describeAuthError(error)} />;
