@@ -1,10 +1,33 @@
 """Create the schema"""
 
+from typing import Any
+
 import sqlalchemy as sa
 from alembic import op
 
 revision = "0001"
 down_revision = None
+
+
+def create_synced_table(name: str, *columns: sa.Column[Any]) -> None:
+    op.create_table(
+        name,
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        *columns,
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f(f"fk_{name}_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f(f"pk_{name}")),
+    )
+    op.create_index(
+        op.f(f"ix_{name}_user_id_revision"),
+        name,
+        ["user_id", "revision"],
+        postgresql_where=sa.text("revision > 0"),
+    )
 
 
 def upgrade() -> None:
@@ -39,29 +62,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
-    op.create_table(
+    create_synced_table(
         "bookmarks",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("article_id", sa.Text(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_bookmarks_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_bookmarks")),
     )
-    op.create_index(
-        op.f("ix_bookmarks_user_id_revision"),
-        "bookmarks",
-        ["user_id", "revision"],
-        unique=False,
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.create_table(
+    create_synced_table(
         "check_ins",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("mood", sa.Integer(), nullable=True),
         sa.Column("sleep_hours", sa.Double(), nullable=True),
@@ -69,24 +75,9 @@ def upgrade() -> None:
         sa.Column("stress", sa.Integer(), nullable=True),
         sa.Column("diet", sa.Text(), nullable=False),
         sa.Column("tags", sa.ARRAY(sa.Text()), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_check_ins_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_check_ins")),
     )
-    op.create_index(
-        op.f("ix_check_ins_user_id_revision"),
-        "check_ins",
-        ["user_id", "revision"],
-        unique=False,
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.create_table(
+    create_synced_table(
         "dose_logs",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("medication_id", sa.Uuid(), nullable=False),
         sa.Column("slot_id", sa.Uuid(), nullable=True),
         sa.Column("series_id", sa.Uuid(), nullable=True),
@@ -100,24 +91,9 @@ def upgrade() -> None:
         sa.Column("side_effects", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=True),
         sa.Column("device_label", sa.Text(), nullable=True),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_dose_logs_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_dose_logs")),
     )
-    op.create_index(
-        op.f("ix_dose_logs_user_id_revision"),
-        "dose_logs",
-        ["user_id", "revision"],
-        unique=False,
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.create_table(
+    create_synced_table(
         "events",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("timezone", sa.Text(), nullable=False),
@@ -134,19 +110,6 @@ def upgrade() -> None:
         sa.Column("has_injury", sa.Boolean(), nullable=True),
         sa.Column("source", sa.Text(), nullable=False),
         sa.Column("device_label", sa.Text(), nullable=True),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_events_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_events")),
-    )
-    op.create_index(
-        op.f("ix_events_user_id_revision"),
-        "events",
-        ["user_id", "revision"],
-        unique=False,
-        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "exports",
@@ -178,10 +141,8 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_feedback")),
     )
-    op.create_table(
+    create_synced_table(
         "medications",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("strength", sa.Double(), nullable=True),
         sa.Column("unit", sa.Text(), nullable=True),
@@ -195,24 +156,9 @@ def upgrade() -> None:
         sa.Column("supply_amount", sa.Double(), nullable=True),
         sa.Column("supply_counted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("expiry_date", sa.Date(), nullable=True),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_medications_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_medications")),
     )
-    op.create_index(
-        op.f("ix_medications_user_id_revision"),
-        "medications",
-        ["user_id", "revision"],
-        unique=False,
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.create_table(
+    create_synced_table(
         "profiles",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("diagnosis", sa.Text(), nullable=True),
         sa.Column("timezone", sa.Text(), nullable=False),
@@ -223,24 +169,9 @@ def upgrade() -> None:
         sa.Column("emergency_contact_phone", sa.Text(), nullable=True),
         sa.Column("action_plan", sa.Text(), nullable=True),
         sa.Column("seizure_alert_threshold_sec", sa.Integer(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_profiles_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_profiles")),
     )
-    op.create_index(
-        op.f("ix_profiles_user_id_revision"),
-        "profiles",
-        ["user_id", "revision"],
-        unique=False,
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.create_table(
+    create_synced_table(
         "schedule_slots",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("medication_id", sa.Uuid(), nullable=False),
         sa.Column("series_id", sa.Uuid(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
@@ -250,41 +181,13 @@ def upgrade() -> None:
         sa.Column("interval_days", sa.Integer(), nullable=False),
         sa.Column("anchor_date", sa.Date(), nullable=True),
         sa.Column("dose_amount", sa.Double(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_schedule_slots_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_schedule_slots")),
     )
-    op.create_index(
-        op.f("ix_schedule_slots_user_id_revision"),
-        "schedule_slots",
-        ["user_id", "revision"],
-        unique=False,
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.create_table(
+    create_synced_table(
         "schedule_stops",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("medication_id", sa.Uuid(), nullable=False),
         sa.Column("series_id", sa.Uuid(), nullable=True),
         sa.Column("stopped_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("resumed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_schedule_stops_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_schedule_stops")),
-    )
-    op.create_index(
-        op.f("ix_schedule_stops_user_id_revision"),
-        "schedule_stops",
-        ["user_id", "revision"],
-        unique=False,
-        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "sessions",
@@ -321,65 +224,21 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.drop_index(
-        op.f("ix_tombstones_user_id_table_name_revision"),
-        table_name="tombstones",
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.drop_table("tombstones")
-    op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
-    op.drop_table("sessions")
-    op.drop_index(
-        op.f("ix_schedule_stops_user_id_revision"),
-        table_name="schedule_stops",
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.drop_table("schedule_stops")
-    op.drop_index(
-        op.f("ix_schedule_slots_user_id_revision"),
-        table_name="schedule_slots",
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.drop_table("schedule_slots")
-    op.drop_index(
-        op.f("ix_profiles_user_id_revision"),
-        table_name="profiles",
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.drop_table("profiles")
-    op.drop_index(
-        op.f("ix_medications_user_id_revision"),
-        table_name="medications",
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.drop_table("medications")
-    op.drop_table("feedback")
-    op.drop_table("exports")
-    op.drop_index(
-        op.f("ix_events_user_id_revision"),
-        table_name="events",
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.drop_table("events")
-    op.drop_index(
-        op.f("ix_dose_logs_user_id_revision"),
-        table_name="dose_logs",
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.drop_table("dose_logs")
-    op.drop_index(
-        op.f("ix_check_ins_user_id_revision"),
-        table_name="check_ins",
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.drop_table("check_ins")
-    op.drop_index(
-        op.f("ix_bookmarks_user_id_revision"),
-        table_name="bookmarks",
-        postgresql_where=sa.text("revision > 0"),
-    )
-    op.drop_table("bookmarks")
-    op.drop_table("users")
-    op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
-    op.drop_table("sign_in_codes")
-    op.drop_table("articles")
+    for name in (
+        "tombstones",
+        "sessions",
+        "schedule_stops",
+        "schedule_slots",
+        "profiles",
+        "medications",
+        "feedback",
+        "exports",
+        "events",
+        "dose_logs",
+        "check_ins",
+        "bookmarks",
+        "users",
+        "sign_in_codes",
+        "articles",
+    ):
+        op.drop_table(name)
