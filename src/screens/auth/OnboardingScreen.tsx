@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,9 @@ export const OnboardingScreen = () => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const profileQuery = useProfile();
-  const pendingSetting = useWriteSetting(IS_ONBOARDING_PENDING);
+  const { mutate: setIsPending } = useWriteSetting(IS_ONBOARDING_PENDING);
+  // Stable, so that a step can call it from an effect.
+  const finishOnboarding = useCallback(() => setIsPending(false), [setIsPending]);
   const [stepNumber, setStepNumber] = useState(1);
 
   return (
@@ -38,7 +40,7 @@ export const OnboardingScreen = () => {
         </QueryView>
       )}
       {stepNumber === 2 && <NotificationsOnboardingStep onDone={() => setStepNumber(3)} />}
-      {stepNumber === 3 && <HealthOnboardingStep onDone={() => pendingSetting.mutate(false)} />}
+      {stepNumber === 3 && <HealthOnboardingStep onDone={finishOnboarding} />}
     </View>
   );
 };
