@@ -30,3 +30,8 @@ export const sortBy = <Item>(
     .map((item, index) => ({ item, index, key: getKey(item) }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key) || a.index - b.index)
     .map(entry => entry.item);
+
+export const splitIntoBatches = <Item>(items: readonly Item[], batchSize: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );

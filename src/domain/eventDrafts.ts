@@ -22,3 +22,6 @@ export const createEventDraft = (
   deviceLabel: null,
   ...fields,
 });
+
+/** The clock time given to an imported row that has only a date. */
+export const UNKNOWN_IMPORT_TIME = '12:00';

@@ -29,7 +29,7 @@ export type AppParamList = ProfileParamList & {
   /** Logs an as-needed or emergency dose, or edits the log `logId`. */
   UnscheduledDose: { medicationId: string; logId?: string };
   ReminderSettings: undefined;
-  CheckIn: { date: LocalDate; mood?: number };
+  CheckIn: { date: LocalDate };
   History: undefined;
   ShareReport: undefined;
   ReportPreview: { uri: string; fileName: string };
