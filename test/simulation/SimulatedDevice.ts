@@ -10,7 +10,9 @@ import { openSessionStore } from '../../src/shared/session/sessionStore';
 import type { ServerTarget } from '../serverTarget';
 import { createTestServices } from '../testDevice';
 
-class ProcessKilledError extends Error {}
+class SimulatedRestartError extends Error {
+  name = 'SimulatedRestartError';
+}
 
 /** A phone that runs the app's own database, sign-in and sync code over a faulty network. */
 export const createSimulatedDevice = async (
@@ -36,7 +38,7 @@ export const createSimulatedDevice = async (
           ...connection,
           execute: (...args: Parameters<typeof connection.execute>) =>
             isKilled && args[0] === 'COMMIT'
-              ? Promise.reject(new ProcessKilledError())
+              ? Promise.reject(new SimulatedRestartError())
               : connection.execute(...args),
         };
       },
@@ -79,7 +81,7 @@ export const createSimulatedDevice = async (
           const isExpected =
             error instanceof ApiError
               ? error.kind === 'unreachable' || error.kind === 'unauthorized'
-              : error instanceof ProcessKilledError;
+              : error instanceof SimulatedRestartError;
           if (!isExpected) {
             throw error;
           }

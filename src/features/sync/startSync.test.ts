@@ -83,6 +83,16 @@ it('sends what was saved offline as soon as the connection returns', async () =>
   expect([offlineCount, account.tables.events.size]).toEqual([0, 1]);
 });
 
+it('stops reporting a failure as soon as the connection returns', async () => {
+  const { device } = await startDevice();
+  device.services.networkMonitor.setOnline(false);
+  await runPendingWork();
+
+  device.services.networkMonitor.setOnline(true);
+
+  expect(device.activity.getValue().failure).toBeNull();
+});
+
 it('doubles the delay after each failure, up to a minute', async () => {
   const { device } = await startDevice();
   jest.spyOn(Math, 'random').mockReturnValue(0);

@@ -70,6 +70,7 @@ export const startSync = (
     disconnect = networkMonitor.isOnline()
       ? liveUpdates.connect(token, { onConnect: requestSync, onTableChange: requestSync })
       : null;
+    engine.clearFailure();
     requestSync();
   };
 

@@ -30,6 +30,8 @@ export type SyncEngine = {
   runSync(): Promise<void>;
   /** Like `runSync`, but also rejects with a `RejectedRecordsError`. */
   syncNow(): Promise<void>;
+  /** Forgets a failure that belongs to an earlier connection or token. */
+  clearFailure(): void;
 };
 
 export class RejectedRecordsError extends Error {
@@ -107,7 +109,7 @@ const createSyncEngine = (services: SyncServices, database: AccountDatabase): Sy
     }
   };
 
-  return { activity, runSync, syncNow };
+  return { activity, runSync, syncNow, clearFailure: () => updateActivity({ failure: null }) };
 };
 
 const engineCache = new WeakMap<AccountDatabase, SyncEngine>();
