@@ -175,12 +175,9 @@ it('leaves no dose to come while the medication is archived', () => {
   });
 });
 
-// On the day that a schedule resumes, a dose can rightly move to the other side of that instant.
-it('neither adds nor drops a dose in a zone switch, unless the schedule has resumed', () => {
-  assertAfterEachOperation(({ plan, oldDoses, newDoses, operation, now }) => {
-    const hasResumed = plan.stops.some(stop => stop.resumedAt && toTime(stop.resumedAt) <= now);
-    const isChecked = operation.kind === 'switchZone' && !hasResumed;
-    const listKeys = doses => doses.flatMap(dose => (isChecked ? dose.key : [])).sort();
+it('neither adds nor drops a dose in a zone switch', () => {
+  assertAfterEachOperation(({ oldDoses, newDoses, operation }) => {
+    const listKeys = doses => doses.flatMap(dose => (operation.kind === 'switchZone' ? dose.key : [])).sort();
     expect(listKeys(newDoses)).toEqual(listKeys(oldDoses));
   });
 });

@@ -1,11 +1,11 @@
 import { getDoseTime, listDosesAround } from './doseGaps';
-import { type EditContext, getDayStart } from './editContext';
+import { type EditContext, getDayStart, listNearDoses } from './editContext';
 import { isStoppedIndefinitely } from './stops';
 import { editSeries } from './versions';
 import { sortBy } from '../collections';
 import { addDays, DAY_MS, toInstant, toTime } from '../dates';
 import { type Dose, isDoseOpen } from '../doses';
-import type { Instant, Plan, ScheduleSlot } from '../records';
+import type { Instant, LocalDate, Plan, ScheduleSlot } from '../records';
 import { selectMedicationPlan } from '../regimens';
 import { groupVersionsBySeries, listScheduledDoses } from '../schedule';
 import { getLocalDate, getTimeOfDay } from '../timezones';
@@ -70,13 +70,28 @@ const moveFutureStops = (oldPlan: Plan, plan: Plan, timezone: string, now: numbe
   }),
 });
 
+const listUnmatchedDoses = (doses: Dose[], otherDoses: Dose[]): Dose[] =>
+  doses.filter(dose => otherDoses.every(other => other.key !== dose.key));
+
 /** Keeps every clock time and moves it to `timezone`: an ordinary edit of every series. */
 export const switchTimezone = (plan: Plan, timezone: string, context: EditContext): Plan => {
-  const switchedPlan = [...groupVersionsBySeries(plan.slots).keys()].reduce(
-    (editedPlan, seriesId) => editSeries(editedPlan, seriesId, { timezone }, context),
-    plan,
+  const applySwitch = (earliestDates: Map<string, LocalDate>): Plan => {
+    const switchedPlan = [...groupVersionsBySeries(plan.slots).keys()].reduce(
+      (editedPlan, seriesId) =>
+        editSeries(editedPlan, seriesId, { timezone }, context, earliestDates.get(seriesId)),
+      plan,
+    );
+    return moveFutureStops(plan, switchedPlan, timezone, context.now);
+  };
+
+  // A dose that the switch would carry into or out of a stop stays in the old zone.
+  const oldDoses = listNearDoses(plan, context);
+  const newDoses = listNearDoses(applySwitch(new Map()), context);
+  const crossingDoses = sortBy(
+    [...listUnmatchedDoses(oldDoses, newDoses), ...listUnmatchedDoses(newDoses, oldDoses)],
+    dose => dose.localDate,
   );
-  return moveFutureStops(plan, switchedPlan, timezone, context.now);
+  return applySwitch(new Map(crossingDoses.map(dose => [dose.seriesId, addDays(dose.localDate, 1)])));
 };
 
 /** The next open dose of each medication, soonest first. An overdue dose is measured to now. */

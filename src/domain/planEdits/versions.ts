@@ -79,6 +79,7 @@ export const editSeries = (
   seriesId: string,
   fields: Partial<SeriesFields>,
   context: EditContext,
+  earliestDate?: LocalDate,
 ): Plan => {
   const versions = listVersions(plan, seriesId);
 
@@ -96,14 +97,12 @@ export const editSeries = (
   };
 
   // Another phone may have deleted the series, if it was part of a planned step.
-  return versions.length === 0
-    ? plan
-    : applyFromFirstSafeDate(
-        applyEdit,
-        seriesId,
-        getFirstEditableDate(plan, seriesId, context),
-        context,
-      );
+  if (versions.length === 0) {
+    return plan;
+  }
+  const editableDate = getFirstEditableDate(plan, seriesId, context);
+  const firstDate = getLaterDate(editableDate, earliestDate ?? editableDate);
+  return applyFromFirstSafeDate(applyEdit, seriesId, firstDate, context);
 };
 
 /** Starts a series on `firstDate`, or on the next date if its first dose would be missed. */
