@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { DAY_MS } from '../../../src/domain/dates';
 import {
   advanceTime,
   expectText,
@@ -9,7 +10,6 @@ import {
   pressButton,
   setTimezone,
 } from '../../support/phone';
-import { DAY_MS } from '../../../src/domain/dates';
 import type { ScreenState } from '../ScreenState';
 
 const openList = async (page: Page) => {

@@ -85,13 +85,11 @@ const OPERATIONS = {
   },
   addStep: (plan, context, operation, { medicationId }) => {
     const { base } = getStepSchedule(plan, medicationId, context.now);
-    const times = base.regimen
-      .slice(-2)
-      .map(slot => ({
-        seriesId: slot.seriesId,
-        timeOfDay: slot.timeOfDay,
-        doseAmount: operation.doseAmount,
-      }));
+    const times = base.regimen.slice(-2).map(slot => ({
+      seriesId: slot.seriesId,
+      timeOfDay: slot.timeOfDay,
+      doseAmount: operation.doseAmount,
+    }));
     const addedStep = {
       date: addDays(base.date, operation.dayOffset),
       intervalDays: operation.intervalDays,
@@ -177,7 +175,8 @@ it('leaves no dose to come while the medication is archived', () => {
 
 it('neither adds nor drops a dose in a zone switch', () => {
   assertAfterEachOperation(({ oldDoses, newDoses, operation }) => {
-    const listKeys = doses => doses.flatMap(dose => (operation.kind === 'switchZone' ? dose.key : [])).sort();
+    const listKeys = doses =>
+      doses.flatMap(dose => (operation.kind === 'switchZone' ? dose.key : [])).sort();
     expect(listKeys(newDoses)).toEqual(listKeys(oldDoses));
   });
 });

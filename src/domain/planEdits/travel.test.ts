@@ -68,11 +68,16 @@ it.each([
 
 it('adds no dose after the end date when the switch comes on the last evening', () => {
   const context = createContext('10 19:00');
-  const plan = editMedication(buildPlan({ timeOfDay: '06:00' }, { timeOfDay: '20:00' }), context, { fields: { endDate: '2027-01-10' } });
+  const plan = editMedication(buildPlan({ timeOfDay: '06:00' }, { timeOfDay: '20:00' }), context, {
+    fields: { endDate: '2027-01-10' },
+  });
 
   const switchedPlan = switchTimezone(plan, 'Australia/Lord_Howe', context);
 
-  expect(describeDoses(switchedPlan, context, 10, 12)).toEqual(['10 06:00 100 missed', '10 20:00 100 due']);
+  expect(describeDoses(switchedPlan, context, 10, 12)).toEqual([
+    '10 06:00 100 missed',
+    '10 20:00 100 due',
+  ]);
 });
 
 it('finds no home zone when every medication is archived', () => {

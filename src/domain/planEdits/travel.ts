@@ -91,7 +91,9 @@ export const switchTimezone = (plan: Plan, timezone: string, context: EditContex
     [...listUnmatchedDoses(oldDoses, newDoses), ...listUnmatchedDoses(newDoses, oldDoses)],
     dose => dose.localDate,
   );
-  return applySwitch(new Map(crossingDoses.map(dose => [dose.seriesId, addDays(dose.localDate, 1)])));
+  return applySwitch(
+    new Map(crossingDoses.map(dose => [dose.seriesId, addDays(dose.localDate, 1)])),
+  );
 };
 
 /** The next open dose of each medication, soonest first. An overdue dose is measured to now. */

@@ -12,7 +12,7 @@ import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { IconButton } from '../../shared/ui/IconButton';
 import { WrapRow } from '../../shared/ui/WrapRow';
 
-const MIN_FIELD_WIDTH = 108;
+const MIN_FIELD_WIDTH = 124;
 
 type DoseTimesFieldsProps = {
   unitLabel: string;

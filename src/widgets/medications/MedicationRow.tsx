@@ -8,6 +8,8 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
 
 const MIN_ROW_WIDTH = 200;
+/** Above this a name needs the badge's width to stay in one piece. */
+const MAX_BADGE_FONT_SCALE = 1.5;
 
 type MedicationRowProps = {
   medication: Medication;
@@ -26,7 +28,7 @@ export const MedicationRow = ({ medication, button, ...row }: MedicationRowProps
         <ListRow
           {...row}
           title={medication.name}
-          leading={<MedicationBadge medication={medication} />}
+          leading={fontScale <= MAX_BADGE_FONT_SCALE && <MedicationBadge medication={medication} />}
           endIcon={button ? null : 'chevron-right'}
         />
       </View>
