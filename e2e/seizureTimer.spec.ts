@@ -124,3 +124,20 @@ test('the timer offers the saved plan and contact', async ({ account, openPhone 
     'tel:+447700900123',
   ]);
 });
+
+test('a render error in the timer does not keep the user from Today', async ({
+  account,
+  openPhone,
+}) => {
+  const page = await openPhone({ account });
+  await page.evaluate(() => {
+    window.preview.deviceInfo.setKeepAwake = () => {
+      throw new Error('setKeepAwake failed');
+    };
+  });
+
+  await pressButton(page, 'Timer');
+  await pressButton(page, 'Back to Today');
+
+  await expect(page.getByRole('button', { name: /^Timer running/ })).toBeVisible();
+});

@@ -61,8 +61,9 @@ export const STATES: ScreenState[] = [
     sample: 'typical',
     open: async page => {
       await openLogEvent(page);
-      await pickValue(page, 'Started, time', '21:00');
       await fillField(page, 'Duration, minutes', '1.5');
+      await expectText(page, 'Enter whole minutes');
+      await pickValue(page, 'Started, time', '21:00');
       await pressButton(page, /^Emergency medication/);
       await page.getByRole('radio', { name: 'Midazolam' }).click();
       await fillField(page, 'Amount given', '');
@@ -109,6 +110,20 @@ export const STATES: ScreenState[] = [
     'How long did it last?',
     3 * HOUR_MS,
   ),
+  {
+    name: 'recovery',
+    sample: 'typical',
+    open: async page => {
+      await page.evaluate(() => {
+        window.preview.deviceInfo.setKeepAwake = () => {
+          throw new Error('setKeepAwake failed');
+        };
+      });
+      await pressButton(page, 'Timer');
+      await pressButton(page, 'Log a seizure now');
+      await expectText(page, 'Seizure logged at');
+    },
+  },
   {
     name: 'action-plan',
     sample: 'typical',

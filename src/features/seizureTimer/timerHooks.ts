@@ -5,6 +5,7 @@ import { AppState, Vibration } from 'react-native';
 
 import { createTimer, RUNNING_TIMER, type SeizureTimer } from './seizureTimer';
 import { startTimer } from './timerActions';
+import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import { useDatabase } from '../../shared/database/databaseHooks';
 import { readSetting } from '../../shared/database/settings';
 import { logError } from '../../shared/lib/logError';
@@ -29,6 +30,9 @@ export const useStartedTimer = (): { timer: SeizureTimer | undefined; isStored: 
   return { timer: isError ? variables : data, isStored: !isError };
 };
 
+/** A restart after a render error is no launch, or an error in the timer screen would loop. */
+const launchedDatabases = new WeakSet<AccountDatabase>();
+
 /** Opens the timer screen for a running timer when the app launches or returns to the front. */
 export const useReopenTimer = (): void => {
   const database = useDatabase();
@@ -45,7 +49,10 @@ export const useReopenTimer = (): void => {
         })
         .catch(error => logError('reopening the seizure timer', error));
 
-    openRunningTimer();
+    if (!launchedDatabases.has(database)) {
+      launchedDatabases.add(database);
+      openRunningTimer();
+    }
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         openRunningTimer();

@@ -41,16 +41,10 @@ export const TodayHeader = () => {
       <Gradient variant="header" />
       <View style={styles.titleRow}>
         <View style={styles.title}>
-          <AppText variant="caption" color="onGradient">
+          <AppText variant="caption" color="onGradient" maxFontSizeMultiplier={1.5}>
             {formatDate(today, 'dayTitle')}
           </AppText>
-          <AppText
-            variant="title"
-            role="heading"
-            color="onGradient"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-          >
+          <AppText variant="title" role="heading" color="onGradient" maxFontSizeMultiplier={1.1}>
             {firstName ? t('namedGreeting', { greeting, name: firstName }) : greeting}
           </AppText>
         </View>
