@@ -1,5 +1,4 @@
 import { createNewEvent } from './eventForm';
-import { readLastSeizure } from './eventQueries';
 import { toTime } from '../../domain/dates';
 import { createUnscheduledLogDraft } from '../../domain/doseLogDrafts';
 import { deriveEmergencyDoseId } from '../../domain/recordIds';
@@ -10,6 +9,7 @@ import { deleteRecords, saveRecords } from '../../shared/database/localWrites';
 import { readRecord, readRecords } from '../../shared/database/recordRows';
 import { readSetting } from '../../shared/database/settings';
 import { DEVICE_LABEL } from '../../shared/database/sharedSettings';
+import { readLastSeizure } from '../../shared/database/statisticsQueries';
 import type { Clock } from '../../shared/services/Clock';
 
 const DOUBLE_TAP_INTERVAL_MS = 1000;

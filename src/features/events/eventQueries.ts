@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { desc, eq } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 
 import { indexById } from '../../domain/collections';
 import { deriveEmergencyDoseId } from '../../domain/recordIds';
@@ -13,6 +13,7 @@ import {
 } from '../../shared/database/emergencyQueries';
 import { readRecord, readRecords } from '../../shared/database/recordRows';
 import { events } from '../../shared/database/schema';
+import { readLastSeizure } from '../../shared/database/statisticsQueries';
 
 const RECENT_EVENT_COUNT = 3;
 const SUGGESTION_EVENT_COUNT = 100;
@@ -21,16 +22,6 @@ const SUGGESTED_TYPE_COUNT = 3;
 /** Newest first. */
 const readLatestEvents = ({ orm }: Reader, count: number): Promise<DiaryEvent[]> =>
   orm.select().from(events).orderBy(desc(events.startedAt)).limit(count);
-
-export const readLastSeizure = async ({ orm }: Reader): Promise<DiaryEvent | null> => {
-  const [seizure] = await orm
-    .select()
-    .from(events)
-    .where(eq(events.kind, 'seizure'))
-    .orderBy(desc(events.startedAt))
-    .limit(1);
-  return seizure ?? null;
-};
 
 export type EventSummary = { recentEvents: DiaryEvent[]; lastSeizure: DiaryEvent | null };
 
