@@ -57,16 +57,20 @@ test('a reminder fires, and its Taken button records the dose', async ({ account
 test('taking doses in a row moves no other button', async ({ account, openPhone }) => {
   await addMedications(account, '20:00', ['Clobazam', 'Lamotrigine', 'Topiramate']);
   const page = await openPhone({ account });
-  const lastButton = page.getByRole('button', { name: 'Taken: Topiramate' });
-  await lastButton.hover();
-  const initialBox = await lastButton.boundingBox();
+  // Measured from the first dose, because Playwright scrolls while it waits for a button.
+  const measureLastButtonOffset = () =>
+    page.getByRole('button', { name: 'Taken: Topiramate' }).evaluate(button => {
+      const firstDose = document.querySelector('[aria-label="Clobazam, 20:00"]') as Element;
+      return button.getBoundingClientRect().top - firstDose.getBoundingClientRect().top;
+    });
+  const initialOffset = await measureLastButtonOffset();
 
   await page.getByRole('button', { name: 'Taken: Clobazam' }).dblclick();
   await page.getByRole('button', { name: 'Skipped: Lamotrigine' }).dblclick();
 
   await expectText(page, 'Skipped at');
   await expectText(page, '1 of 3 taken');
-  expect(await lastButton.boundingBox()).toEqual(initialBox);
+  expect(await measureLastButtonOffset()).toBe(initialOffset);
 });
 
 for (const [label, undoLabel] of [
@@ -107,6 +111,19 @@ test('a missed dose is corrected with its real time', async ({ account, openPhon
   await pressButton(page, 'Save');
 
   await expectText(page, 'Taken at 08:40');
+});
+
+test('a deleted entry is restored by Undo', async ({ account, openPhone }) => {
+  await addMedications(account, '20:00');
+  const page = await openPhone({ account });
+  await pressButton(page, /^Taken: /);
+  await openDose(page);
+  await pressButton(page, 'Delete entry');
+  await expectText(page, '0 of 1 taken');
+
+  await pressButton(page, 'Undo');
+
+  await expectText(page, '1 of 1 taken');
 });
 
 test('a dose taken on one phone clears the reminder on the other', async ({

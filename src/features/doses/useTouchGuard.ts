@@ -9,11 +9,15 @@ const TOUCH_GUARD_MS = 600;
  */
 export const useTouchGuard = (layoutKey: string): ViewStyle | undefined => {
   const [settledKey, setSettledKey] = useState(layoutKey);
+  const isSettled = settledKey === layoutKey;
   useEffect(() => {
+    if (isSettled) {
+      return;
+    }
     const timer = setTimeout(() => setSettledKey(layoutKey), TOUCH_GUARD_MS);
     return () => clearTimeout(timer);
-  }, [layoutKey]);
-  return settledKey === layoutKey ? undefined : styles.guarded;
+  }, [isSettled, layoutKey]);
+  return isSettled ? undefined : styles.guarded;
 };
 
 const styles = StyleSheet.create({

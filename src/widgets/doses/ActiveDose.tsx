@@ -11,7 +11,7 @@ import type { ClockReading } from '../../shared/services/useNow';
 
 type ActiveDoseProps = { dose: Dose; clock: ClockReading; onOpenDetails: () => void };
 
-/** A dose with its buttons. An answer leaves its height unchanged, so the rows below stay put. */
+/** A dose with its buttons. An answer never shrinks it, so no row below moves up into its area. */
 export const ActiveDose = ({ dose, clock, onOpenDetails }: ActiveDoseProps) => {
   const { t } = useTranslation('doses');
   const [openHeight, setOpenHeight] = useState(0);
