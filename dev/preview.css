@@ -2,7 +2,6 @@ body {
   display: flex;
   justify-content: center;
   align-items: center;
-  gap: 32px;
   height: 100vh;
   margin: 0;
   overflow: hidden;

@@ -8,8 +8,12 @@ export const applyTextScale = (scale: number): void => {
   const rules = new Map<number, string>();
   const styleElement = document.head.appendChild(document.createElement('style'));
 
-  const getDimensions = Dimensions.get;
+  const { get: getDimensions, addEventListener } = Dimensions;
   Dimensions.get = name => ({ ...getDimensions(name), fontScale: scale });
+  Dimensions.addEventListener = (type, listener) =>
+    addEventListener(type, () =>
+      listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') }),
+    );
 
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const { render } = component;

@@ -1,5 +1,6 @@
 #panel {
   width: 400px;
+  margin-left: 32px;
   max-height: calc(100vh - 32px);
   overflow-y: auto;
   color: #1d1a49;

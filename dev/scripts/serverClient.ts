@@ -1,5 +1,6 @@
 import axios from 'axios';
 
+import { splitIntoBatches } from '../../src/domain/collections';
 import {
   type Profile,
   type RecordByTable,
@@ -19,6 +20,8 @@ export type ServerAccount = Credentials & {
   /** The table's live records. */
   pullRecords<Table extends SyncedTable>(table: Table): Promise<RecordByTable[Table][]>;
 };
+
+type Page<Row> = { cursor: string; hasMore: boolean; records: (Row & { deleted: boolean })[] };
 
 const BATCH_SIZE = 500;
 const MAIL_POLL_COUNT = 300;
@@ -81,15 +84,14 @@ export const createServerAccount = async (
     profile,
     pushRecords: async records => {
       for (const table of SYNCED_TABLES) {
-        const tableRecords = records[table] ?? [];
-        for (let index = 0; index < tableRecords.length; index += BATCH_SIZE) {
-          await pushBatch(table, tableRecords.slice(index, index + BATCH_SIZE));
+        for (const batch of splitIntoBatches<object>(records[table] ?? [], BATCH_SIZE)) {
+          await pushBatch(table, batch);
         }
       }
     },
-    pullRecords: async table => {
-      const records = [];
-      let page = { cursor: '0', hasMore: true, records: [] };
+    pullRecords: async <Table extends SyncedTable>(table: Table) => {
+      const records: RecordByTable[Table][] = [];
+      let page: Page<RecordByTable[Table]> = { cursor: '0', hasMore: true, records: [] };
       while (page.hasMore) {
         page = (await client.get(`/sync/${table}`, { params: { since: page.cursor } })).data;
         records.push(...page.records.filter(({ deleted }) => !deleted));

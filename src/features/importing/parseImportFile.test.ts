@@ -18,7 +18,10 @@ test.each([
 
 test('refuses a file over the size limit without reading it', async () => {
   const fileStore = createInMemoryFileStore();
-  fileStore.sources.chooseFile = async () => ({ name: 'a.csv', bytes: new Uint8Array(21 * 2 ** 20) });
+  fileStore.sources.chooseFile = async () => ({
+    name: 'a.csv',
+    bytes: new Uint8Array(21 * 2 ** 20),
+  });
   const readFile = jest.spyOn(fileStore, 'readFile');
 
   await expect(pickImportFile(fileStore)).rejects.toThrow('tooLarge');

@@ -15,9 +15,22 @@ export const ImportScreen = () => {
 
   switch (state?.kind) {
     case 'csv':
-      return <CsvImport fileName={state.name} table={state.table} onImport={finishImport} onCancel={restartImport} />;
+      return (
+        <CsvImport
+          fileName={state.name}
+          table={state.table}
+          onImport={finishImport}
+          onCancel={restartImport}
+        />
+      );
     case 'export':
-      return <ExportRestore diaryExport={state.diaryExport} onRestore={() => finishImport(null)} onCancel={restartImport} />;
+      return (
+        <ExportRestore
+          diaryExport={state.diaryExport}
+          onRestore={() => finishImport(null)}
+          onCancel={restartImport}
+        />
+      );
     case 'done':
       return <ImportDone eventIds={state.eventIds} onUndo={restartImport} />;
     default:

@@ -24,7 +24,9 @@ export const ChooseFileStep = ({ onChoose }: { onChoose: (file: ImportFile | nul
   return (
     <Screen
       title={t('title')}
-      footer={<Button icon="upload" label={t('start.action')} isBusy={isPending} onPress={mutate} />}
+      footer={
+        <Button icon="upload" label={t('start.action')} isBusy={isPending} onPress={mutate} />
+      }
     >
       {error ? (
         <Notice

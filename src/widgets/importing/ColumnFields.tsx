@@ -9,7 +9,11 @@ import { Section } from '../../shared/ui/Section';
 const NO_COLUMN = 'none';
 const EXAMPLE_LENGTH = 60;
 
-type ColumnFieldsProps = { table: CsvTable; columns: Columns; onChange: (columns: Columns) => void };
+type ColumnFieldsProps = {
+  table: CsvTable;
+  columns: Columns;
+  onChange: (columns: Columns) => void;
+};
 
 export const ColumnFields = ({ table, columns, onChange }: ColumnFieldsProps) => {
   const { t } = useTranslation('importing');
@@ -22,7 +26,9 @@ export const ColumnFields = ({ table, columns, onChange }: ColumnFieldsProps) =>
   ];
   const getExample = (columnIndex: number | undefined): string | undefined => {
     const row = table.rows.find(candidate => getCell(candidate, columnIndex) !== '');
-    return row && t('columns.example', { text: getCell(row, columnIndex).slice(0, EXAMPLE_LENGTH) });
+    return (
+      row && t('columns.example', { text: getCell(row, columnIndex).slice(0, EXAMPLE_LENGTH) })
+    );
   };
 
   return (
@@ -35,7 +41,9 @@ export const ColumnFields = ({ table, columns, onChange }: ColumnFieldsProps) =>
             options={options}
             value={String(columns[role] ?? NO_COLUMN)}
             hint={getExample(columns[role])}
-            error={role === 'date' && columns.date === undefined ? t('columns.dateRequired') : undefined}
+            error={
+              role === 'date' && columns.date === undefined ? t('columns.dateRequired') : undefined
+            }
             onChange={value =>
               onChange({ ...columns, [role]: value === NO_COLUMN ? undefined : Number(value) })
             }

@@ -6,7 +6,11 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { Notice } from '../../shared/ui/Notice';
 import { Section } from '../../shared/ui/Section';
 
-type CountListProps = { detail?: string; counts: [label: string, count: number][]; isEmpty: boolean };
+type CountListProps = {
+  detail?: string;
+  counts: [label: string, count: number][];
+  isEmpty: boolean;
+};
 
 /** What an import would add. A count of 0 is left out. */
 export const CountList = ({ detail, counts, isEmpty }: CountListProps) => {
@@ -18,7 +22,11 @@ export const CountList = ({ detail, counts, isEmpty }: CountListProps) => {
       {shownCounts.length > 0 && (
         <ListCard>
           {shownCounts.map(([label, count]) => (
-            <ListRow key={label} title={label} trailing={<AppText variant="header">{count}</AppText>} />
+            <ListRow
+              key={label}
+              title={label}
+              trailing={<AppText variant="header">{count}</AppText>}
+            />
           ))}
         </ListCard>
       )}

@@ -33,11 +33,20 @@ export const CsvImport = ({ fileName, table, onImport, onCancel }: CsvImportProp
 
   // Back goes one step back, and keeps the answers.
   usePreventRemove(true, () =>
-    step.name === 'columns' ? onCancel() : setStep({ name: step.name === 'preview' ? 'values' : 'columns' }),
+    step.name === 'columns'
+      ? onCancel()
+      : setStep({ name: step.name === 'preview' ? 'values' : 'columns' }),
   );
 
   if (step.name === 'preview') {
-    return <CsvPreviewStep fileName={fileName} rows={step.rows} onImport={onImport} onCancel={onCancel} />;
+    return (
+      <CsvPreviewStep
+        fileName={fileName}
+        rows={step.rows}
+        onImport={onImport}
+        onCancel={onCancel}
+      />
+    );
   }
 
   if (step.name === 'columns') {
@@ -75,7 +84,9 @@ export const CsvImport = ({ fileName, table, onImport, onCancel }: CsvImportProp
       key={step.name}
       step={2}
       fileName={fileName}
-      footer={<Button label={t('actions.continue')} isDisabled={!isAnswered} onPress={showPreview} />}
+      footer={
+        <Button label={t('actions.continue')} isDisabled={!isAnswered} onPress={showPreview} />
+      }
     >
       <ReadingFields table={table} settings={settings} onChange={setSettings} />
       <MeaningFields table={table} settings={settings} onChange={setSettings} />

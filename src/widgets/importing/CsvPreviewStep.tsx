@@ -44,7 +44,11 @@ const Preview = ({ rows, newEvents }: PreviewProps) => {
       />
       <RowProblems problems={rows.problems} />
       {rows.untimedCount > 0 && (
-        <Notice tone="accent" icon="clock" message={t('preview.untimed', { count: rows.untimedCount })} />
+        <Notice
+          tone="accent"
+          icon="clock"
+          message={t('preview.untimed', { count: rows.untimedCount })}
+        />
       )}
       {newEvents.length > 0 && (
         <Section title={t('preview.firstEntries')}>

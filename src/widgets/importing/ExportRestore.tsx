@@ -68,7 +68,10 @@ export const ExportRestore = ({ diaryExport, onRestore, onCancel }: ExportRestor
     tables: SYNCED_TABLES,
     read: reader => planRestore(reader, diaryExport),
   });
-  const date = formatDate(getLocalDate(toTime(diaryExport.exportedAt), clock.getTimezone()), 'medium');
+  const date = formatDate(
+    getLocalDate(toTime(diaryExport.exportedAt), clock.getTimezone()),
+    'medium',
+  );
 
   return (
     <Screen

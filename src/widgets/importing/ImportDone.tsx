@@ -29,7 +29,11 @@ export const ImportDone = ({ eventIds, onUndo }: ImportDoneProps) => {
         title={t('done.title')}
         message={eventIds ? t('done.imported', { count: eventIds.length }) : t('done.restored')}
       >
-        <Button variant="tint" label={t('done.openHistory')} onPress={() => navigation.navigate('History')} />
+        <Button
+          variant="tint"
+          label={t('done.openHistory')}
+          onPress={() => navigation.navigate('History')}
+        />
         {eventIds && (
           <Button
             variant="plain"

@@ -75,7 +75,11 @@ export const MeaningFields = ({ table, settings, onChange }: MeaningFieldsProps)
         ))}
       </Card>
       {undecidedKeys.length > 1 && (
-        <Notice tone="accent" icon="info" title={t('values.undecided', { count: undecidedKeys.length })}>
+        <Notice
+          tone="accent"
+          icon="info"
+          title={t('values.undecided', { count: undecidedKeys.length })}
+        >
           <WrapRow>
             <Button
               size="small"

@@ -18,7 +18,9 @@ import { SelectField } from '../../shared/ui/fields/SelectField';
 import { Section } from '../../shared/ui/Section';
 import { WrapRow } from '../../shared/ui/WrapRow';
 
-const TIMEZONE_OPTIONS = moment.tz.names().map(name => ({ value: name, label: name.replaceAll('_', ' ') }));
+const TIMEZONE_OPTIONS = moment.tz
+  .names()
+  .map(name => ({ value: name, label: name.replaceAll('_', ' ') }));
 
 type QuestionFieldProps<Setting, Meaning> = {
   label: string;

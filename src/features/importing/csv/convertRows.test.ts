@@ -34,10 +34,16 @@ test.each([
   ['CRLF', CLEAN_FILE.replaceAll('\n', '\r\n')],
   ['title rows', `My seizure diary\nExport date,2027-01-09\n\n${CLEAN_FILE}`],
   ['empty rows', `${CLEAN_FILE.replace('\n', '\n\n,,,\n')},,,\n`],
-  ['other letter case', 'DATE,TYPE,DURATION (S),NOTES\n2026-11-14 19:30,ABSENCE,90,"At home, alone"'],
+  [
+    'other letter case',
+    'DATE,TYPE,DURATION (S),NOTES\n2026-11-14 19:30,ABSENCE,90,"At home, alone"',
+  ],
   ['a time column', 'Date,Time,Type,Seconds,Notes\n14/11/2026,19:30,Absence,90,"At home, alone"'],
   ['a 12-hour time', CLEAN_FILE.replace('2026-11-14 19:30', '11/14/2026 7:30 PM')],
-  ['a month name', CLEAN_FILE.replace('2026-11-14 19:30', '"Saturday, 14th November 2026 at 7.30pm"')],
+  [
+    'a month name',
+    CLEAN_FILE.replace('2026-11-14 19:30', '"Saturday, 14th November 2026 at 7.30pm"'),
+  ],
   ['a duration of 1:30', CLEAN_FILE.replace(',90,', ',1:30,')],
   ['a duration in words', CLEAN_FILE.replace(',90,', ',1 min 30 sec,')],
   ['a duration in minutes', CLEAN_FILE.replace('(s)', '(min)').replace(',90,', ',"1,5",')],
@@ -90,7 +96,9 @@ test('leaves out a day with a count of 0', () => {
 test('lists an unreadable row with its line in the file', () => {
   const text = 'Date,Notes\n2026-11-14,"two\nlines"\n\n2026-02-30,none';
 
-  expect(convertFile(text).problems).toEqual([{ lineNumber: 5, reason: '“2026-02-30” isn’t a date.' }]);
+  expect(convertFile(text).problems).toEqual([
+    { lineNumber: 5, reason: '“2026-02-30” isn’t a date.' },
+  ]);
 });
 
 test.each([

@@ -43,7 +43,11 @@ const getOptionalCell = (row: CsvRow, columnIndex: number | undefined): string |
   return EMPTY_CELL_PATTERN.test(cell) ? null : cell;
 };
 
-const readStart = (row: CsvRow, { columns, dateOrder, timezone }: AnsweredSettings, now: number) => {
+const readStart = (
+  row: CsvRow,
+  { columns, dateOrder, timezone }: AnsweredSettings,
+  now: number,
+) => {
   const dateCell = getCell(row, columns.date);
   const { dateText, timeText: timeInDateCell } = splitDateAndTime(dateCell);
   const date = parseDate(dateText, dateOrder) ?? rejectCell('date', dateCell);
@@ -82,7 +86,8 @@ const readTriggers = (row: CsvRow, { columns }: AnsweredSettings): string[] => {
   const tags = cell.split(/[,;|\n]/).map(tag => findDefaultTag(tag) ?? tag.trim());
   const triggers = deduplicateTags(tags.filter(Boolean));
   const isValid =
-    triggers.length <= LIMITS.tagCount && !triggers.some(tag => findTextError(tag, LIMITS.tagLength));
+    triggers.length <= LIMITS.tagCount &&
+    !triggers.some(tag => findTextError(tag, LIMITS.tagLength));
   return isValid ? triggers : rejectCell('triggers', cell);
 };
 
@@ -99,7 +104,11 @@ const readNotes = (row: CsvRow, { columns }: AnsweredSettings): string => {
  * Turns each row into an event or a problem. An event's id follows from its stated time, its value
  * and how many such rows precede it, so a second import adds nothing and equal rows both count.
  */
-export const convertRows = (table: CsvTable, settings: AnsweredSettings, now: number): ConvertedRows => {
+export const convertRows = (
+  table: CsvTable,
+  settings: AnsweredSettings,
+  now: number,
+): ConvertedRows => {
   const result: ConvertedRows = { events: [], problems: [], skippedCount: 0, untimedCount: 0 };
   const occurrenceCounts = new Map<string, number>();
 

@@ -43,6 +43,8 @@ export const guessSettings = (table: CsvTable, columns: Columns, timezone: strin
     timezone,
     dateOrder: dateOrders.length > 1 && findDateQuestion(table, columns) ? null : dateOrders[0],
     durationUnit: guessDurationUnit(durationHeader, listCells(table, columns.duration)),
-    meanings: new Map(listRowValues(table, columns).map(({ key }) => [key, guessMeaning(key, columns)])),
+    meanings: new Map(
+      listRowValues(table, columns).map(({ key }) => [key, guessMeaning(key, columns)]),
+    ),
   };
 };

@@ -48,7 +48,9 @@ const chooseDelimiter = (text: string): string =>
   sortBy(DELIMITERS, delimiter => {
     const { rows } = parseRows(text, delimiter, LEADING_ROW_COUNT);
     const namedColumnCount = Math.max(0, ...rows.map(countNamedColumns));
-    const datedRowCount = rows.filter(row => row.cells.length > 1 && row.cells.some(isDateCell)).length;
+    const datedRowCount = rows.filter(
+      row => row.cells.length > 1 && row.cells.some(isDateCell),
+    ).length;
     return -(namedColumnCount * LEADING_ROW_COUNT + datedRowCount);
   })[0];
 

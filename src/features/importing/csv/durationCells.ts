@@ -18,12 +18,15 @@ const CLOCK_PATTERN = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/;
 const SPREADSHEET_CLOCK_PATTERN = /^(?!0+:)\d+:[0-5]\d:00$/;
 
 const sumSeconds = (hours = '0', minutes = '0', seconds = '0'): number =>
-  (readAmount(hours) ?? NaN) * 3600 + (readAmount(minutes) ?? NaN) * 60 + (readAmount(seconds) ?? NaN);
+  (readAmount(hours) ?? NaN) * 3600 +
+  (readAmount(minutes) ?? NaN) * 60 +
+  (readAmount(seconds) ?? NaN);
 
 const readSeconds = (text: string, unit: DurationUnit): number => {
   const [clock, first, second, third] = CLOCK_PATTERN.exec(text) ?? [];
   if (clock) {
-    const hasHours = third !== undefined && !(unit === 'minutes' && SPREADSHEET_CLOCK_PATTERN.test(text));
+    const hasHours =
+      third !== undefined && !(unit === 'minutes' && SPREADSHEET_CLOCK_PATTERN.test(text));
     return hasHours ? sumSeconds(first, second, third) : sumSeconds('0', first, second);
   }
   const [words, hours, minutes, seconds] = WORDS_PATTERN.exec(text) ?? [];

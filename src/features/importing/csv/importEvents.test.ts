@@ -9,7 +9,8 @@ const DRAFTS = Array.from({ length: 13 }, () => buildEvent({ source: 'import' })
 
 const createDiary = async (events = []) => {
   const { database, clock } = await createTestDevice({ events });
-  const countEvents = async () => (await database.read(reader => readStoredIds(reader, 'events'))).size;
+  const countEvents = async () =>
+    (await database.read(reader => readStoredIds(reader, 'events'))).size;
   return { database, clock, countEvents };
 };
 

@@ -14,7 +14,10 @@ const getMinuteKey = (event: Pick<DiaryEvent, 'kind' | 'startedAt'>): string =>
   event.kind + event.startedAt.slice(0, 'YYYY-MM-DDTHH:mm'.length);
 
 /** Leaves out the rows imported before, and one row for each event logged here in that minute. */
-export const selectNewEvents = async (reader: Reader, drafts: EventDraft[]): Promise<EventDraft[]> => {
+export const selectNewEvents = async (
+  reader: Reader,
+  drafts: EventDraft[],
+): Promise<EventDraft[]> => {
   const storedIds = await readStoredIds(reader, 'events');
   const loggedEvents = await reader.orm
     .select({ kind: events.kind, startedAt: events.startedAt })
@@ -41,5 +44,9 @@ export const importEvents = (
     return newEvents.map(event => event.id);
   });
 
-export const undoEventImport = (database: AccountDatabase, clock: Clock, ids: string[]): Promise<void> =>
+export const undoEventImport = (
+  database: AccountDatabase,
+  clock: Clock,
+  ids: string[],
+): Promise<void> =>
   database.write(transaction => deleteRecords(transaction, 'events', ids, clock.getTime()));

@@ -3,7 +3,12 @@ import type { LocalDate } from '../../../domain/records';
 import type { Columns } from './columnRoles';
 import { type CsvTable, listCells } from './csvTable';
 import { DATE_ORDERS, type DateOrder, parseDate, splitDateAndTime } from './dateCells';
-import { DURATION_UNITS, type DurationUnit, findUnitlessDuration, parseDuration } from './durationCells';
+import {
+  DURATION_UNITS,
+  type DurationUnit,
+  findUnitlessDuration,
+  parseDuration,
+} from './durationCells';
 
 /** A cell that can be read in several ways, with what it means under each setting. */
 export type ReadingQuestion<Setting, Meaning> = {
@@ -39,6 +44,9 @@ export const findDurationQuestion = (
     ? undefined
     : {
         cell,
-        readings: DURATION_UNITS.map(setting => ({ setting, meaning: parseDuration(cell, setting) ?? 0 })),
+        readings: DURATION_UNITS.map(setting => ({
+          setting,
+          meaning: parseDuration(cell, setting) ?? 0,
+        })),
       };
 };

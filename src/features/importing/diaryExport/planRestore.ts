@@ -57,13 +57,19 @@ const selectMissingRecords = async (
 };
 
 /** A restore only adds. It never replaces a record that the diary holds. */
-export const planRestore = async (reader: Reader, diaryExport: DiaryExport): Promise<RestorePlan> => {
+export const planRestore = async (
+  reader: Reader,
+  diaryExport: DiaryExport,
+): Promise<RestorePlan> => {
   const profile = await readProfile(reader);
   const { medications } = await readPlan(reader);
   const { profiles, check_ins: checkIns, bookmarks } = diaryExport.records;
   const records = await selectMissingRecords(reader, {
     ...diaryExport.records,
-    check_ins: checkIns.map(record => ({ ...record, id: deriveCheckInId(profile.id, record.date) })),
+    check_ins: checkIns.map(record => ({
+      ...record,
+      id: deriveCheckInId(profile.id, record.date),
+    })),
     bookmarks: bookmarks.map(record => ({
       ...record,
       id: deriveBookmarkId(profile.id, record.articleId),
@@ -71,7 +77,9 @@ export const planRestore = async (reader: Reader, diaryExport: DiaryExport): Pro
   });
 
   // Two active copies of one medication would prompt for every dose twice.
-  const activeNames = medications.filter(({ archived }) => !archived).map(({ name }) => name.toLowerCase());
+  const activeNames = medications
+    .filter(({ archived }) => !archived)
+    .map(({ name }) => name.toLowerCase());
   const duplicates = records.medications.filter(
     ({ archived, name }) => !archived && activeNames.includes(name.toLowerCase()),
   );

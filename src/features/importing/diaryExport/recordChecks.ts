@@ -68,7 +68,9 @@ const getCheck = (field: string, dataType: string): Check => {
   if (field.endsWith('At')) {
     return isInstant;
   }
-  return field.endsWith('Date') ? isDate : (CHECKS_BY_FIELD[field] ?? CHECKS_BY_DATA_TYPE[dataType]);
+  return field.endsWith('Date')
+    ? isDate
+    : (CHECKS_BY_FIELD[field] ?? CHECKS_BY_DATA_TYPE[dataType]);
 };
 
 /** Returns a function that names the first invalid field of a record of `table`. */
@@ -76,7 +78,11 @@ export const createFieldChecker = (
   table: SyncedTable,
 ): ((record: Record<string, unknown> | null) => string | undefined) => {
   const columns = Object.entries(getTableColumns(SYNCED_TABLE_SCHEMAS[table])).map(
-    ([field, column]) => ({ field, isRequired: column.notNull, check: getCheck(field, column.dataType) }),
+    ([field, column]) => ({
+      field,
+      isRequired: column.notNull,
+      check: getCheck(field, column.dataType),
+    }),
   );
   return record =>
     columns.find(({ field, isRequired, check }) =>

@@ -1,4 +1,10 @@
-import { buildCheckIn, buildEvent, buildPlan, buildProfile, USER_ID } from '../../../../test/builders';
+import {
+  buildCheckIn,
+  buildEvent,
+  buildPlan,
+  buildProfile,
+  USER_ID,
+} from '../../../../test/builders';
 import { createTestDevice } from '../../../../test/testDevice';
 import { deriveCheckInId } from '../../../domain/recordIds';
 import { SYNCED_TABLES } from '../../../domain/records';
@@ -37,7 +43,9 @@ test('keeps the version of a record that the diary already holds', async () => {
 test('brings back a deleted record as a newer version', async () => {
   const event = buildEvent();
   const { database, clock } = await createTestDevice({ events: [event] });
-  await database.write(transaction => deleteRecords(transaction, 'events', [event.id], clock.getTime()));
+  await database.write(transaction =>
+    deleteRecords(transaction, 'events', [event.id], clock.getTime()),
+  );
 
   await restoreExport(database, clock, buildExport({ events: [event] }));
 
@@ -61,7 +69,9 @@ test('does not double the doses of a medication that was added again', async () 
 
   await restoreExport(database, clock, buildExport(buildPlanRecords()));
 
-  expect(await database.read(reader => readDoses(reader, TOMORROW, clock.getTime()))).toHaveLength(1);
+  expect(await database.read(reader => readDoses(reader, TOMORROW, clock.getTime()))).toHaveLength(
+    1,
+  );
 });
 
 test('fills only the empty profile fields of a diary in use', async () => {
@@ -76,9 +86,11 @@ test('fills only the empty profile fields of a diary in use', async () => {
   });
 });
 
-test.each([{ timezone: 'Mars/Olympus' }, { startedAt: 'yesterday' }, { triggers: null }, { kind: 'x' }])(
-  'refuses an export whose event has %j',
-  fields => {
-    expect(() => buildExport({ events: [buildEvent(fields)] })).toThrow('damagedRecord');
-  },
-);
+test.each([
+  { timezone: 'Mars/Olympus' },
+  { startedAt: 'yesterday' },
+  { triggers: null },
+  { kind: 'x' },
+])('refuses an export whose event has %j', fields => {
+  expect(() => buildExport({ events: [buildEvent(fields)] })).toThrow('damagedRecord');
+});

@@ -36,7 +36,10 @@ export const restoreExport = (
   database.write(async transaction => {
     const { records } = await planRestore(transaction, diaryExport);
     for (const table of SYNCED_TABLES) {
-      for (const batch of splitIntoBatches<RecordByTable[SyncedTable]>(records[table], WRITE_BATCH_SIZE)) {
+      for (const batch of splitIntoBatches<RecordByTable[SyncedTable]>(
+        records[table],
+        WRITE_BATCH_SIZE,
+      )) {
         await restoreBatch(transaction, table, batch, clock.getTime());
       }
     }
