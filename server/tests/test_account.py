@@ -1,7 +1,11 @@
 from unittest import mock
 from uuid import uuid4
 
+from sqlalchemy import delete
+
 from evenwave.account.service import delete_account
+from evenwave.auth.models import User
+from evenwave.database import db
 from evenwave.exports import storage
 from tests.support.device import PASSWORD
 from tests.support.records import build_event, build_tombstone
@@ -54,20 +58,20 @@ def test_refuses_the_address_of_another_account(server, device, other_user_devic
     assert (response.status_code, response.json()["code"]) == (409, "email_taken")
 
 
-def test_deletion_leaves_no_row_and_no_stored_file(server, device):
+def test_deletion_leaves_only_an_anonymous_marker(server, device):
     device.fill_diary()
     device.push("events", build_tombstone(build_event()))
     server.build_export(device)
     server.obtain_code()
 
     assert device.delete("/account").status_code == 204
-    assert (server.count_rows(), server.list_stored_files()) == ({}, [])
+    assert (server.count_rows(), server.list_stored_files()) == ({"deletion_markers": 1}, [])
 
 
 def test_deletion_leaves_other_accounts_whole(server, other_user_device):
     other_user_device.fill_diary()
     server.build_export(other_user_device)
-    expected_state = (server.count_rows(), server.list_stored_files())
+    expected_state = (server.count_rows() | {"deletion_markers": 1}, server.list_stored_files())
 
     server.sign_in().delete("/account")
 
@@ -81,6 +85,14 @@ def test_tells_every_device_that_the_account_is_deleted(server, device):
     response = second_device.get("/sync")
 
     assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
+
+
+def test_does_not_call_an_account_deleted_when_a_restored_backup_lacks_it(server, device):
+    with server.app.app_context():
+        db.session.execute(delete(User))
+        db.session.commit()
+
+    assert device.get("/sync").json()["code"] == "invalid_token"
 
 
 def test_an_old_token_does_not_open_a_new_account_with_the_same_address(server, device):
@@ -102,7 +114,7 @@ def test_deletion_during_an_export_build_leaves_no_stored_file(server, device):
     with mock.patch.object(storage, "upload_archive", delete_account_then_upload):
         server.run_queued_tasks()
 
-    assert (server.count_rows(), server.list_stored_files()) == ({}, [])
+    assert (server.count_rows(), server.list_stored_files()) == ({"deletion_markers": 1}, [])
 
 
 def test_deletion_erases_nothing_while_a_stored_file_cannot_be_erased(

@@ -28,7 +28,7 @@ def test_deletes_the_account_with_a_mailed_code(server, device):
     response = confirm_deletion(server, request_deletion_code(server))
 
     assert "Your account is deleted" in response.text
-    assert server.count_rows() == {}
+    assert server.count_rows() == {"deletion_markers": 1}
 
 
 @pytest.mark.parametrize("code", ["wrong", "", "x" * 100])

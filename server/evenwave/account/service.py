@@ -4,7 +4,8 @@ from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError
 
 from evenwave.auth.codes import INVALID_CODE_MESSAGE, consume_code
-from evenwave.auth.models import SignInCode
+from evenwave.auth.hashing import hash_secret
+from evenwave.auth.models import DeletionMarker, SignInCode
 from evenwave.auth.sessions import lock_user
 from evenwave.database import db
 from evenwave.errors import ApiError
@@ -48,4 +49,5 @@ def delete_account(user_id: UUID) -> None:
     db.session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     # Every other table cascades from the user's row.
     db.session.delete(user)
+    db.session.add(DeletionMarker(user_id_hash=hash_secret(str(user_id))))
     db.session.commit()

@@ -17,6 +17,17 @@ class User(Base):
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
 
 
+class DeletionMarker(Base):
+    """Proof that an account was deleted, which its phones need before they erase their diaries.
+
+    A missing user is no proof: restoring a backup also removes the accounts created after it.
+    """
+
+    __tablename__ = "deletion_markers"
+
+    user_id_hash: Mapped[str] = mapped_column(primary_key=True)
+
+
 class UserOwned:
     """The key of a table whose ids are chosen by clients, and so are unique only per user."""
 

@@ -16,7 +16,8 @@ from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import ColumnElement, delete, select, update
 
-from evenwave.auth.models import DeviceSession, User
+from evenwave.auth.hashing import hash_secret
+from evenwave.auth.models import DeletionMarker, DeviceSession, User
 from evenwave.clock import get_current_time
 from evenwave.database import db
 from evenwave.errors import ApiError
@@ -71,7 +72,7 @@ def get_current_user_id() -> UUID:
 
 def load_session(claims: dict[str, Any]) -> DeviceSession:
     session = db.session.get(DeviceSession, UUID(claims["sid"]))
-    if session is None and db.session.get(User, UUID(claims["sub"])) is None:
+    if session is None and db.session.get(DeletionMarker, hash_secret(claims["sub"])):
         raise create_account_deleted_error()
     now = get_current_time()
     if session is None or now - session.last_used_at >= IDLE_TIMEOUT:

@@ -54,6 +54,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
     op.create_table(
+        "deletion_markers",
+        sa.Column("user_id_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("user_id_hash", name=op.f("pk_deletion_markers")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -238,6 +243,7 @@ def downgrade() -> None:
         "check_ins",
         "bookmarks",
         "users",
+        "deletion_markers",
         "sign_in_codes",
         "articles",
     ):

@@ -56,6 +56,8 @@
       Until you delete them. Of a deleted entry we keep only its identifier and the time, so that
       your other phones remove it too.
     </dd>
+    <dt>A deleted account</dt>
+    <dd>Only a one-way code with no name or address, so that your other phones erase their copy.</dd>
     <dt>Exports</dt>
     <dd>One day.</dd>
     <dt>Backups</dt>
