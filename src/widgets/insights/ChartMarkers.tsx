@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import type { LocalDate } from '../../domain/records';
-import type { ChangeMarker } from '../../features/insights/chartLayout';
+import type { ChangeMarker } from '../../domain/statistics/chartLayout';
 import { formatDatedChange } from '../../features/insights/summaries';
 import { type Tone, TONE_COLORS } from '../../shared/theme/colors';
 import { SPACING } from '../../shared/theme/metrics';

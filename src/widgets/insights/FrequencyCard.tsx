@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { WeeklyChart } from './WeeklyChart';
 import type { SeizureType } from '../../domain/records';
+import { listChangeMarkers } from '../../domain/statistics/chartLayout';
 import type { Insights } from '../../domain/statistics/insights';
-import { listChangeMarkers } from '../../features/insights/chartLayout';
 import { describeDiaryStart, describeFrequency } from '../../features/insights/summaries';
 import { formatRate } from '../../shared/localization/formatStatistics';
 import { getSeizureTypeLabel, joinDetails } from '../../shared/localization/formatValues';

@@ -4,12 +4,12 @@ import { BarChart } from 'react-native-gifted-charts';
 
 import { ChangeLines, ChartLegend, MARKER_SIZE } from './ChartMarkers';
 import type { LocalDate } from '../../domain/records';
-import type { WeekCount } from '../../domain/statistics/weeks';
 import {
   AXIS_SECTION_COUNT,
   type ChangeMarker,
   getAxisStep,
-} from '../../features/insights/chartLayout';
+} from '../../domain/statistics/chartLayout';
+import type { WeekCount } from '../../domain/statistics/weeks';
 import { describeWeeks } from '../../features/insights/summaries';
 import { formatNearDate } from '../../shared/localization/formatDates';
 import { type Tone, TONE_COLORS } from '../../shared/theme/colors';

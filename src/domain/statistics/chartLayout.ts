@@ -1,5 +1,5 @@
-import type { DoseChange } from '../../domain/doseChanges';
-import { findWeekPosition, type WeekCount } from '../../domain/statistics/weeks';
+import type { DoseChange } from '../doseChanges';
+import { findWeekPosition, type WeekCount } from './weeks';
 
 /** The share of the chart's width that a numbered marker needs on the narrowest phone. */
 const MARKER_WIDTH_FRACTION = 0.09;

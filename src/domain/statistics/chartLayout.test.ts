@@ -1,7 +1,7 @@
 import { getAxisStep, listChangeMarkers } from './chartLayout';
 import { buildMedication } from '../../../test/builders';
-import type { DoseChange } from '../../domain/doseChanges';
-import { countByWeek } from '../../domain/statistics/weeks';
+import type { DoseChange } from '../doseChanges';
+import { countByWeek } from './weeks';
 
 const weeks = countByWeek([], () => 0, { from: '2027-01-04', to: '2027-01-31' }, 1);
 
