@@ -1,5 +1,6 @@
 import concurrently, { type ConcurrentlyCommandInput, type ConcurrentlyResult } from 'concurrently';
 import { spawnSync } from 'node:child_process';
+import type { Writable } from 'node:stream';
 
 const SERVER_COMMAND = 'poetry -C server run python -m dev';
 const SERVER_PROCESSES = ['api', 'live', 'worker', 'mail', 'storage'];
@@ -38,13 +39,16 @@ export const setUpServer = ({ shouldReset = false } = {}): void => {
 };
 
 /** Starts the server's processes and `otherCommands`. When one ends, the rest are stopped. */
-export const startProcesses = (otherCommands: ConcurrentlyCommandInput[]): ConcurrentlyResult =>
+export const startProcesses = (
+  otherCommands: ConcurrentlyCommandInput[],
+  outputStream: Writable = process.stdout,
+): ConcurrentlyResult =>
   concurrently(
     [
       ...SERVER_PROCESSES.map(name => ({ name, command: `${SERVER_COMMAND} ${name}` })),
       ...otherCommands,
     ],
-    { killOthersOn: ['failure', 'success'], prefixColors: 'auto', padPrefix: true },
+    { killOthersOn: ['failure', 'success'], prefixColors: 'auto', padPrefix: true, outputStream },
   );
 
 /** Resolves once `url` gives any HTTP response. */

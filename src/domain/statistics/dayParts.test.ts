@@ -18,3 +18,13 @@ test.each([
     expect(dayParts.map(dayPart => dayPart.seizureCount)).toEqual(expectedCounts);
   },
 );
+
+test('leaves out only the imported seizure that has no time of its own', () => {
+  const events = ['12:00', '12:01'].map(time =>
+    buildSeizure(`2027-01-03 ${time}`, { source: 'import' }),
+  );
+
+  const dayParts = countSeizuresByDayPart(buildPeriod({ events }).seizures);
+
+  expect(dayParts.map(dayPart => dayPart.seizureCount)).toEqual([0, 0, 1, 0]);
+});

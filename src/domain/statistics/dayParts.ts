@@ -2,6 +2,7 @@ import { countSeizures } from './frequency';
 import type { Seizure } from './period';
 import { groupBy } from '../collections';
 import { toTime } from '../dates';
+import { UNKNOWN_IMPORT_TIME } from '../eventDrafts';
 import type { TimeOfDay } from '../records';
 import { getTimeOfDay } from '../timezones';
 
@@ -22,12 +23,17 @@ export type DayPartCount = {
   seizureCount: number;
 };
 
+/** Null for an imported row that had only a date. */
+const findDayPartIndex = ({ event }: Seizure): number | null => {
+  const timeOfDay = getTimeOfDay(toTime(event.startedAt), event.timezone);
+  return event.source === 'import' && timeOfDay === UNKNOWN_IMPORT_TIME
+    ? null
+    : Math.floor(Number(timeOfDay.slice(0, 2)) / DAY_PART_HOUR_COUNT);
+};
+
 /** Uses the clock time in the zone in which each event was logged. */
 export const countSeizuresByDayPart = (seizures: Seizure[]): DayPartCount[] => {
-  const seizuresByIndex = groupBy(seizures, ({ event }) => {
-    const hour = Number(getTimeOfDay(toTime(event.startedAt), event.timezone).slice(0, 2));
-    return Math.floor(hour / DAY_PART_HOUR_COUNT);
-  });
+  const seizuresByIndex = groupBy(seizures, findDayPartIndex);
   return DAY_PARTS.map((dayPart, index) => ({
     ...dayPart,
     seizureCount: countSeizures(seizuresByIndex.get(index) ?? []),
