@@ -22,16 +22,17 @@ export const createStandIns = (
 ) => {
   const clock = createFakeClock(systemClock, storage);
   const fileStore = createInMemoryFileStore();
+  const notifier = createFakeNotifier(clock, storage);
   return {
     clock,
     fileStore,
-    deviceBridge: createFakeDeviceBridge(storage),
+    notifier,
+    deviceBridge: createFakeDeviceBridge(clock, notifier, storage),
     deviceInfo: createFakeDeviceInfo(regionSettings),
-    healthStore: createFakeHealthStore(),
+    healthStore: createFakeHealthStore(storage),
     links: createFakeLinks(),
     liveUpdates: SILENT_LIVE_UPDATES,
     networkMonitor: createFakeNetworkMonitor(storage),
-    notifier: createFakeNotifier(clock, storage),
     secretStore: createInMemorySecretStore(storage),
     shareSheet: createFakeShareSheet(fileStore),
   };

@@ -1,3 +1,5 @@
+import { eraseAccountFiles, importQueue } from '../features/deviceBridge/importQueue';
+import { clearSnapshot } from '../features/deviceBridge/snapshotWrites';
 import type { AccountDatabase } from '../shared/database/accountDatabase';
 import { eraseAccountDatabase, openAccountDatabase } from '../shared/database/openAccountDatabase';
 import { readRecord } from '../shared/database/recordRows';
@@ -11,7 +13,10 @@ export const openLocalAccount = async (
 ): Promise<AccountDatabase> => {
   const database = await openAccountDatabase(services, userId);
   const profile = await database.read(reader => readRecord(reader, 'profiles', userId));
-  if (!profile) {
+  if (profile) {
+    // Before the first screen, which would otherwise show a dose marked on a widget as missed.
+    await importQueue(services, database);
+  } else {
     await (await openSessionStore(services.secretStore)).saveSession(null);
   }
   return database;
@@ -21,13 +26,16 @@ export const openLocalAccount = async (
 export const clearAccountTraces = async (services: Services): Promise<void> => {
   await Promise.all([
     services.notifier.cancelAll(),
-    services.deviceBridge.clearSnapshot(),
+    clearSnapshot(services.deviceBridge),
     services.fileStore.clearCache(),
   ]);
 };
 
 /** The session is dropped last, so an interrupted erase runs again at the next launch. */
 export const eraseLocalAccount = async (services: Services, session: Session): Promise<void> => {
+  // Without a snapshot, the widgets add no further file.
+  await clearSnapshot(services.deviceBridge);
+  await eraseAccountFiles(services.deviceBridge, session.userId);
   await eraseAccountDatabase(services, session.userId);
   await (await openSessionStore(services.secretStore)).saveSession(null);
 };

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 
+import { startDeviceSync } from './deviceSync';
+import { startHealthSync } from '../features/health/reconcileSamples';
 import { startFeedbackDelivery } from '../features/profile/feedbackDelivery';
-import { startReminders } from '../features/reminders/startReminders';
 import { startTimerAlert } from '../features/seizureTimer/timerAlert';
 import { useDatabase } from '../shared/database/databaseHooks';
 import { useServices } from '../shared/services/servicesContext';
@@ -11,7 +12,8 @@ export const useAccountReactions = (): void => {
   const services = useServices();
   const database = useDatabase();
 
-  useEffect(() => startReminders(services, database), [services, database]);
+  useEffect(() => startDeviceSync(services, database), [services, database]);
+  useEffect(() => startHealthSync(services, database), [services, database]);
   useEffect(() => startTimerAlert(services, database), [services, database]);
   useEffect(() => startFeedbackDelivery(services, database), [services, database]);
 };

@@ -36,7 +36,7 @@ describe('the scheduled set', () => {
     const expected = device.getScheduled();
     await device.notifier.cancelAll();
 
-    const stopReminders = startReminders(device.services, device.database);
+    const stopReminders = startReminders(device.services, device.database, device.reconcile);
 
     await waitFor(() => expect(device.getScheduled()).toEqual(expected));
     stopReminders();
@@ -44,7 +44,7 @@ describe('the scheduled set', () => {
 
   test('follows a commit while the app runs', async () => {
     const device = await createReminderDevice(plan);
-    const stopReminders = startReminders(device.services, device.database);
+    const stopReminders = startReminders(device.services, device.database, device.reconcile);
     await device.reconcile();
 
     await answerFirstDose(device, 'taken');
