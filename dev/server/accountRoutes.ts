@@ -19,6 +19,7 @@ import {
 } from './serverState';
 import { toInstant } from '../../src/domain/dates';
 import { createRandomId } from '../../src/domain/recordIds';
+import { buildProfile } from '../../test/builders';
 
 const INVALID_CODE = createErrorResponse(401, 'invalid_code');
 
@@ -33,22 +34,14 @@ const consumeCode = (state: ServerState, { email, code }: Schemas['EmailProof'])
 const signUp = (state: ServerState, email: string): Account => {
   const account = createAccount(state, createRandomId(), normalizeEmail(email));
   const now = toInstant(state.getTime());
-  storeRecord(account, 'profiles', {
+  const profile = buildProfile({
     id: account.id,
-    updatedAt: now,
-    deleted: false,
-    email: account.email,
     displayName: '',
-    diagnosis: null,
     timezone: 'UTC',
     createdAt: now,
-    phone: null,
-    dateOfBirth: null,
-    emergencyContactName: null,
-    emergencyContactPhone: null,
-    actionPlan: null,
-    seizureAlertThresholdSec: 300,
+    updatedAt: now,
   });
+  storeRecord(account, 'profiles', { ...profile, deleted: false });
   return account;
 };
 
