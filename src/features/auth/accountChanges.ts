@@ -6,16 +6,15 @@ import { readProfile } from '../../shared/database/diaryQueries';
 import { replaceRows } from '../../shared/database/recordRows';
 import { openSessionStore, type Session } from '../../shared/session/sessionStore';
 
-const updateSession = async (
+const updateAccountSession = async (
   { secretStore }: ApiServices,
   userId: string,
   changes: Partial<Session>,
 ): Promise<void> => {
   const sessionStore = await openSessionStore(secretStore);
-  const session = sessionStore.getValue();
-  if (session?.userId === userId) {
-    await sessionStore.saveSession({ ...session, ...changes });
-  }
+  await sessionStore.updateSession(session =>
+    session?.userId === userId ? { ...session, ...changes } : session,
+  );
 };
 
 /** Only `email` is stored locally, so a pending edit of another profile field survives. */
@@ -33,11 +32,11 @@ export const changeEmail = async (
   await database.write(async transaction =>
     replaceRows(transaction, 'profiles', [{ ...(await readProfile(transaction)), email }]),
   );
-  await updateSession(services, database.userId, { email });
+  await updateAccountSession(services, database.userId, { email });
 };
 
 /** The app erases its local data when it sees `isAccountDeleted`. */
 export const deleteAccount = async (services: ApiServices, userId: string): Promise<void> => {
   await sendRequest(services, userId, { method: 'DELETE', url: '/account' });
-  await updateSession(services, userId, { token: null, isAccountDeleted: true });
+  await updateAccountSession(services, userId, { token: null, isAccountDeleted: true });
 };

@@ -4,6 +4,7 @@ import { createInMemoryServer } from '../../../dev/server/createInMemoryServer';
 import { seedAccount } from '../../../dev/server/seedServer';
 import { buildProfile, USER_ID } from '../../../test/builders';
 import { createTestServices } from '../../../test/testDevice';
+import { sendRequest } from '../../shared/api/sendRequest';
 import { readProfile } from '../../shared/database/diaryQueries';
 import { saveRecords } from '../../shared/database/localWrites';
 import { openAccountDatabase } from '../../shared/database/openAccountDatabase';
@@ -127,6 +128,27 @@ test('saves no session when the profile cannot be stored', async () => {
   await expect(signInWithPassword(services, CREDENTIALS)).rejects.toThrow();
 
   expect(sessionStore.getValue()).toBeNull();
+});
+
+test('stays signed in when a request meets the token that a password change revoked', async () => {
+  const { services, server, sessionStore } = await createSignedInDevice();
+  await requestCode(services, CREDENTIALS.email);
+  const code = server.state.codes.get(CREDENTIALS.email)!;
+  const tokens: unknown[] = [];
+  sessionStore.subscribe(() => tokens.push(sessionStore.getValue()?.token));
+  const concurrentRequest = new Promise(resolve =>
+    services.httpClient.interceptors.response.use(response => {
+      if (response.config.url === '/auth/magic/verify') {
+        resolve(sendRequest(services, USER_ID, { url: '/sync' }));
+      }
+      return response;
+    }),
+  );
+
+  await signInWithCode(services, { email: CREDENTIALS.email, code, password: 'a new password' });
+
+  expect(await concurrentRequest).toMatchObject({ status: 200 });
+  expect(tokens).not.toContain(null);
 });
 
 describe('signing out', () => {

@@ -13,7 +13,7 @@ import {
 } from '../../shared/database/sharedSettings';
 import type { Clock } from '../../shared/services/Clock';
 import type { Services } from '../../shared/services/Services';
-import { openSessionStore } from '../../shared/session/sessionStore';
+import { openSessionStore, type Session } from '../../shared/session/sessionStore';
 
 type SignInResponse = components['schemas']['SignIn'];
 
@@ -40,8 +40,8 @@ const storeAccount = async (
   }
 };
 
-/** The session is saved last, so no screen opens on a database without a profile. */
-const signIn = async (services: Services, url: string, proof: object): Promise<void> => {
+/** Stores the profile before it returns, so that no screen opens on a database without one. */
+const createSession = async (services: Services, url: string, proof: object): Promise<Session> => {
   const modelName = services.deviceInfo.getModelName();
   const { data } = await sendPublicRequest<SignInResponse>(services, {
     method: 'POST',
@@ -51,16 +51,22 @@ const signIn = async (services: Services, url: string, proof: object): Promise<v
   const { id: userId, email } = data.profile;
 
   const database = await openAccountDatabase(services, userId);
-  const deviceLabel = await database.write(async transaction => {
+  await database.write(async transaction => {
     await storeAccount(transaction, services.clock, data);
-    const label = (await readSetting(transaction, DEVICE_LABEL)) ?? modelName;
-    await writeSetting(transaction, DEVICE_LABEL, label);
-    return label;
+    const deviceLabel = (await readSetting(transaction, DEVICE_LABEL)) ?? modelName;
+    await writeSetting(transaction, DEVICE_LABEL, deviceLabel);
   });
+  return { userId, email, token: data.token, isAccountDeleted: false };
+};
 
+/** The request runs inside the session update, so a 401 for the token it revokes ends nothing. */
+const signIn = async (services: Services, url: string, proof: object): Promise<void> => {
   const sessionStore = await openSessionStore(services.secretStore);
-  await sessionStore.saveSession({ userId, email, token: data.token, isAccountDeleted: false });
-  if (deviceLabel !== modelName) {
+  const { userId } = await sessionStore.updateSession(() => createSession(services, url, proof));
+
+  const database = await openAccountDatabase(services, userId);
+  const deviceLabel = await database.read(reader => readSetting(reader, DEVICE_LABEL));
+  if (deviceLabel !== services.deviceInfo.getModelName()) {
     await publishDeviceLabel(services, userId, deviceLabel);
   }
 };
@@ -68,10 +74,13 @@ const signIn = async (services: Services, url: string, proof: object): Promise<v
 export const signInWithPassword = (services: Services, credentials: Credentials): Promise<void> =>
   signIn(services, '/auth/password', credentials);
 
-/** Creates the account if `email` has none. A `password` replaces the old one and its sessions. */
+/**
+ * Creates the account if `email` has none, unless `requiresAccount` is true. A `password` replaces
+ * the old one and its sessions.
+ */
 export const signInWithCode = (
   services: Services,
-  proof: EmailProof & { password?: string },
+  proof: EmailProof & { password?: string; requiresAccount?: boolean },
 ): Promise<void> => signIn(services, '/auth/magic/verify', proof);
 
 export const requestCode = async (services: ApiServices, email: string): Promise<void> => {

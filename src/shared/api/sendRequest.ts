@@ -21,8 +21,8 @@ export const sendPublicRequest = async <Body>(
 };
 
 /**
- * Sends a request as `userId`, and ends the session on a 401. Naming the user keeps work that
- * one account started from running with the token of an account that signed in since.
+ * Sends a request as `userId`, and ends the session on a 401 unless its token was replaced.
+ * `userId` keeps one account's work from running with the token of an account that signed in since.
  */
 export const sendRequest = async <Body>(
   services: ApiServices,
@@ -41,10 +41,18 @@ export const sendRequest = async <Body>(
       headers: { ...request.headers, Authorization: `Bearer ${session.token}` },
     });
   } catch (error) {
-    const isCurrentToken = sessionStore.getValue()?.token === session.token;
-    if (error instanceof ApiError && error.kind === 'unauthorized' && isCurrentToken) {
-      const isAccountDeleted = error.code === 'account_deleted';
-      await sessionStore.saveSession({ ...session, token: null, isAccountDeleted });
+    if (!(error instanceof ApiError && error.kind === 'unauthorized')) {
+      throw error;
+    }
+    const isAccountDeleted = error.code === 'account_deleted';
+    // This waits for a sign-in in progress, which revokes the old token when it sets a password.
+    await sessionStore.updateSession(currentSession =>
+      currentSession?.token === session.token
+        ? { ...currentSession, token: null, isAccountDeleted }
+        : currentSession,
+    );
+    if (sessionStore.getValue()?.token) {
+      return sendRequest(services, userId, request);
     }
     throw error;
   }

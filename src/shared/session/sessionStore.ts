@@ -10,9 +10,13 @@ export type Session = {
   isAccountDeleted: boolean;
 };
 
+type SessionUpdate<Result> = (session: Session | null) => Promise<Result> | Result;
+
 export type SessionStore = Pick<Store<Session | null>, 'getValue' | 'subscribe'> & {
   /** Null signs out. */
   saveSession(session: Session | null): Promise<void>;
+  /** Saves the result of `update`. Updates run in order, so each receives the one before it. */
+  updateSession<Result extends Session | null>(update: SessionUpdate<Result>): Promise<Result>;
 };
 
 const SECRET_NAME = 'session';
@@ -23,14 +27,30 @@ const loadSessionStore = async (secretStore: SecretStore): Promise<SessionStore>
   const { getValue, setValue, subscribe } = createStore<Session | null>(
     storedSession === null ? null : JSON.parse(storedSession),
   );
+  let lastUpdate: Promise<unknown> = Promise.resolve();
+
+  const applyUpdate = async <Result extends Session | null>(
+    update: SessionUpdate<Result>,
+  ): Promise<Result> => {
+    const session = await update(getValue());
+    await (session
+      ? secretStore.setSecret(SECRET_NAME, JSON.stringify(session))
+      : secretStore.deleteSecret(SECRET_NAME));
+    setValue(session);
+    return session;
+  };
+  const updateSession: SessionStore['updateSession'] = update => {
+    const result = lastUpdate.then(() => applyUpdate(update));
+    lastUpdate = result.catch(() => undefined);
+    return result;
+  };
+
   return {
     getValue,
     subscribe,
+    updateSession,
     saveSession: async session => {
-      await (session
-        ? secretStore.setSecret(SECRET_NAME, JSON.stringify(session))
-        : secretStore.deleteSecret(SECRET_NAME));
-      setValue(session);
+      await updateSession(() => session);
     },
   };
 };
