@@ -151,6 +151,16 @@ test('makes other phones sign in again after a password reset', async ({ account
   await expectToday(otherPage);
 });
 
+test('a password reset for an unknown address says that it has no account', async ({
+  openPhone,
+}) => {
+  const page = await openPhone();
+
+  await fillField(page, 'Code', await startPasswordReset(page, createEmailAddress()));
+
+  await expectText(page, 'This address has no Evenwave account');
+});
+
 test('keeps an unsynced change through an offline sign-out', async ({ account, openPhone }) => {
   const page = await openPhone({ account });
   await setOnline(page, false);

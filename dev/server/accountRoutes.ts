@@ -70,6 +70,9 @@ export const ACCOUNT_ROUTES: Routes = {
       return INVALID_CODE;
     }
     const existingAccount = findAccount(state, proof.email);
+    if (!existingAccount && proof.requiresAccount) {
+      return createErrorResponse(404, 'account_not_found');
+    }
     const account = existingAccount ?? signUp(state, proof.email);
     if (proof.password) {
       account.password = proof.password;

@@ -113,3 +113,14 @@ def test_refuses_an_invalid_address(server, email):
     response = server.post("/auth/magic/request", email=email)
 
     assert (response.status_code, list(response.json()["errors"])) == (422, ["email"])
+
+
+def test_creates_no_account_when_an_existing_one_is_required(server):
+    response = server.verify_code(server.obtain_code(EMAIL), requiresAccount=True)
+
+    assert (response.status_code, response.json()["code"]) == (404, "account_not_found")
+    assert server.verify_code(server.obtain_code(EMAIL)).json()["isNewUser"]
+
+
+def test_does_not_reveal_a_missing_account_without_the_code(server):
+    assert server.verify_code("00000000", requiresAccount=True).status_code == 401

@@ -30,11 +30,17 @@ def post_code_request(email: str) -> dict[str, str]:
 @blueprint.arguments(CodeSignInSchema, as_kwargs=True)
 @blueprint.response(200, SignInSchema)
 @blueprint.alt_response(401, "UNAUTHORIZED")
+@blueprint.alt_response(404, "NOT_FOUND")
 def post_code(
-    email: str, code: str, password: str | None = None, device_label: str | None = None
+    email: str,
+    code: str,
+    password: str | None = None,
+    device_label: str | None = None,
+    *,
+    requires_account: bool = False,
 ) -> SignIn:
     """Sign in or sign up with a code. Setting a password revokes every earlier session."""
-    return sign_in_with_code(email, code, password, device_label)
+    return sign_in_with_code(email, code, password, device_label, requires_account=requires_account)
 
 
 @blueprint.post("/password")

@@ -18,6 +18,7 @@ class CodeSignInSchema(EmailProofSchema):
         limits.MAX_PASSWORD_LENGTH, min_length=limits.MIN_PASSWORD_LENGTH, allow_none=True
     )
     device_label = Text(limits.NAME_LENGTH, allow_none=True)
+    requires_account = fields.Boolean()
 
 
 class PasswordSignInSchema(ApiSchema):

@@ -10,6 +10,7 @@ from evenwave.auth.hashing import check_password, hash_password
 from evenwave.auth.models import DeviceSession, User
 from evenwave.auth.sessions import create_session, create_unauthorized_error
 from evenwave.database import db
+from evenwave.errors import ApiError
 from evenwave.sync.profiles import create_profile, read_profile
 
 
@@ -21,12 +22,17 @@ class SignIn:
 
 
 def sign_in_with_code(
-    email: str, code: str, password: str | None, device_label: str | None
+    email: str, code: str, password: str | None, device_label: str | None, *, requires_account: bool
 ) -> SignIn:
-    """Create the account if it is new. A `password` replaces the old one and its sessions."""
+    """Create the account if it is new, unless `requires_account` is set.
+
+    A `password` replaces the old one and its sessions.
+    """
     if not consume_code(email, code):
         raise create_unauthorized_error("invalid_code", INVALID_CODE_MESSAGE)
     existing_user = find_and_lock_user(email)
+    if existing_user is None and requires_account:
+        raise ApiError(404, "account_not_found", "There is no account for this email address.")
     user = existing_user or create_user(email)
     if password is not None:
         user.password_hash = hash_password(password)

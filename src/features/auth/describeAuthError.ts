@@ -9,6 +9,8 @@ export const describeAuthError = (error: unknown): string => {
       return i18next.t('auth:errors.invalidCredentials');
     case 'invalid_code':
       return i18next.t('auth:errors.invalidCode');
+    case 'account_not_found':
+      return i18next.t('auth:errors.accountNotFound');
     case 'email_taken':
       return i18next.t('auth:errors.emailTaken');
     default:

@@ -16,7 +16,14 @@ export const CodeEntryScreen = ({ route }: AuthScreenProps<'CodeEntry'>) => {
       email={email}
       submitLabel={t(`purposes.${purpose}.action`)}
       note={t(`purposes.${purpose}.note`)}
-      verifyCode={code => signInWithCode(services, { email, code, password })}
+      verifyCode={code =>
+        signInWithCode(services, {
+          email,
+          code,
+          password,
+          requiresAccount: purpose === 'resetPassword',
+        })
+      }
     />
   );
 };

@@ -19,7 +19,9 @@ export const ConfirmPasswordScreen = ({ navigation, route }: AppScreenProps<'Con
       email={email}
       submitLabel={t('password.title')}
       note={t('auth:purposes.resetPassword.note')}
-      verifyCode={code => signInWithCode(services, { email, code, password })}
+      verifyCode={code =>
+        signInWithCode(services, { email, code, password, requiresAccount: true })
+      }
       onVerified={() => {
         showToast({ message: t('password.changed') });
         navigation.popToTop();

@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OnboardingStep } from './OnboardingStep';
+import type { Profile } from '../../domain/records';
 import { INTRODUCTION_SCHEMA, toDetailsValues } from '../../features/profile/profileForms';
 import { saveDetails } from '../../features/profile/saveDetails';
-import type { Profile } from '../../domain/records';
 import { useDatabaseAction } from '../../shared/database/databaseHooks';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 
@@ -25,7 +25,7 @@ export const DetailsOnboardingStep = ({ profile, onDone }: DetailsOnboardingStep
     <OnboardingStep
       icon="user"
       title={t('onboarding.details.title')}
-      message={t('onboarding.details.message')}
+      message={t('onboarding.details.message', { email: profile.email })}
       actionLabel={t('common:actions.continue')}
       isBusy={save.isPending}
       onAction={submitForm}
