@@ -1,6 +1,7 @@
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EventTimeFields } from './EventTimeFields';
 import { SeizureDetailsCard } from './SeizureDetailsCard';
 import { SeizureTypeField } from './SeizureTypeField';
 import { TreatmentCard } from './TreatmentCard';
@@ -8,10 +9,7 @@ import { type DiaryEvent, type Draft, EVENT_KINDS } from '../../domain/records';
 import { DEFAULT_TRIGGERS } from '../../domain/tags';
 import { type EventFormValues, hasTreatmentFields } from '../../features/events/eventForm';
 import { useEventSuggestions } from '../../features/events/eventQueries';
-import { useNow } from '../../shared/services/useNow';
 import { Card } from '../../shared/ui/Card';
-import { DateTimeField } from '../../shared/ui/fields/DateTimeFields';
-import { FormDurationField } from '../../shared/ui/fields/FormDurationField';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { SideEffectsField } from '../../shared/ui/fields/SideEffectsField';
 import { TagField } from '../../shared/ui/fields/TagField';
@@ -24,10 +22,8 @@ type EventFieldsProps = { control: Control<EventFormValues>; event: Draft<DiaryE
 /** The fields of the chosen kind. `event` is the record as it was when the form opened. */
 export const EventFields = ({ control, event }: EventFieldsProps) => {
   const { t } = useTranslation(['events', 'common']);
-  const phoneTimezone = useNow().timezone;
   const suggestions = useEventSuggestions().data;
   const kindField = useController({ control, name: 'kind' }).field;
-  const start = useController({ control, name: 'startTime' });
   const triggersField = useController({ control, name: 'triggers' }).field;
   const sideEffectsField = useController({ control, name: 'sideEffects' }).field;
   const kind = kindField.value;
@@ -46,19 +42,7 @@ export const EventFields = ({ control, event }: EventFieldsProps) => {
         <Notice isAlert tone="warning" icon="syringe" message={t('emergency.removedByKind')} />
       )}
       <Card>
-        <DateTimeField
-          label={t('form.started')}
-          hint={
-            event.timezone === phoneTimezone
-              ? undefined
-              : t('form.otherTimezone', { timezone: event.timezone.replaceAll('_', ' ') })
-          }
-          error={start.fieldState.error?.message}
-          timezone={event.timezone}
-          value={start.field.value}
-          onChange={start.field.onChange}
-        />
-        <FormDurationField control={control} name="duration" label={t('form.duration')} />
+        <EventTimeFields control={control} timezone={event.timezone} />
         {kind === 'seizure' && (
           <SeizureTypeField control={control} recentTypes={suggestions?.seizureTypes ?? []} />
         )}

@@ -8,9 +8,12 @@ import { formatRelativeDate, formatTimeOfDay } from '../../localization/formatDa
 import { usePlatformComponents } from '../../services/servicesContext';
 import { useToday } from '../../services/useNow';
 import { IconButton } from '../IconButton';
-import { WrapRow } from '../WrapRow';
-import { Field, type FieldProps } from './Field';
+import { Field, type FieldProps, useFieldBoxStyle } from './Field';
 import { PickerButton } from './PickerButton';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Icon } from '../Icon';
+
+const MODE_ICONS = { date: 'calendar-days', time: 'clock' } as const;
 
 type PickerProps = {
   mode: 'date' | 'time';
@@ -18,10 +21,19 @@ type PickerProps = {
   value: string | null;
   placeholder?: string;
   hasError: boolean;
+  isSegment?: boolean;
   onChange: (value: string) => void;
 };
 
-const Picker = ({ mode, label, value, placeholder, hasError, onChange }: PickerProps) => {
+const Picker = ({
+  mode,
+  label,
+  value,
+  placeholder,
+  hasError,
+  isSegment = false,
+  onChange,
+}: PickerProps) => {
   const { t } = useTranslation();
   const { DateTimePicker } = usePlatformComponents();
   const today = useToday();
@@ -30,11 +42,12 @@ const Picker = ({ mode, label, value, placeholder, hasError, onChange }: PickerP
     mode === 'date' ? formatRelativeDate(text, today) : formatTimeOfDay(text);
 
   return (
-    <View style={styles.picker}>
+    <View style={isSegment ? styles.segment : styles.picker}>
       <PickerButton
         label={label}
         text={value === null ? (placeholder ?? t('fields.chooseDate')) : formatValue(value)}
-        icon={mode === 'date' ? 'calendar-days' : 'clock'}
+        icon={isSegment ? undefined : MODE_ICONS[mode]}
+        isSegment={isSegment}
         isPlaceholder={value === null}
         hasError={hasError}
         onPress={() => setIsOpen(true)}
@@ -110,31 +123,40 @@ type DateTimeFieldProps = FieldProps & {
 
 export const DateTimeField = ({ value, timezone, onChange, ...field }: DateTimeFieldProps) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const boxStyle = useFieldBoxStyle(Boolean(field.error));
   const date = getLocalDate(value, timezone);
   const timeOfDay = getTimeOfDay(value, timezone);
   return (
     <Field {...field}>
-      <WrapRow>
+      <View style={[boxStyle, styles.segments]}>
+        <Icon name="clock" size={18} />
         <Picker
+          isSegment
           mode="date"
           label={t('fields.date', { label: field.label })}
           value={date}
           hasError={Boolean(field.error)}
           onChange={newDate => onChange(resolveWallClock(newDate, timeOfDay, timezone))}
         />
+        <View style={[styles.divider, { backgroundColor: colors.textSecondary }]} />
         <Picker
+          isSegment
           mode="time"
           label={t('fields.time', { label: field.label })}
           value={timeOfDay}
           hasError={Boolean(field.error)}
           onChange={newTime => onChange(resolveWallClock(date, newTime, timezone))}
         />
-      </WrapRow>
+      </View>
     </Field>
   );
 };
 
 const styles = StyleSheet.create({
   picker: { flexGrow: 1, flexShrink: 1 },
+  segments: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  segment: { flexShrink: 1 },
+  divider: { width: StyleSheet.hairlineWidth, height: 20, opacity: 0.5 },
   clearableRow: { flexDirection: 'row', alignItems: 'center' },
 });

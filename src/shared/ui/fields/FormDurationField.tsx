@@ -1,11 +1,13 @@
+import { Fragment, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Field, type FieldProps } from './Field';
-import { TextField } from './TextField';
+import { Field, type FieldProps, useFieldBoxStyle } from './Field';
+import { FieldInput } from './FieldInput';
 import type { DurationText } from '../../forms/durationSchema';
 import { SPACING } from '../../theme/metrics';
+import { AppText } from '../AppText';
 
 const PARTS = ['minutes', 'seconds'] as const;
 
@@ -23,24 +25,30 @@ export const FormDurationField = <Values extends FieldValues>({
   const { t } = useTranslation('events');
   const { field, fieldState } = useController({ control, name });
   const duration: DurationText = field.value;
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useFieldBoxStyle(fieldState.invalid, isFocused);
 
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
-      <View style={styles.row}>
+      <View style={[boxStyle, styles.box]}>
         {PARTS.map(part => (
-          <TextField
-            key={part}
-            ref={part === 'minutes' ? field.ref : undefined}
-            isLabelHidden
-            selectTextOnFocus
-            label={t(`duration.${part}`, { label: fieldProps.label })}
-            suffix={t(`duration.${part}Unit`)}
-            placeholder="–"
-            inputMode="numeric"
-            value={duration[part]}
-            onChangeText={text => field.onChange({ ...duration, [part]: text })}
-            style={styles.part}
-          />
+          <Fragment key={part}>
+            <FieldInput
+              ref={part === 'minutes' ? field.ref : undefined}
+              selectTextOnFocus
+              aria-label={t(`duration.${part}`, { label: fieldProps.label })}
+              placeholder="–"
+              inputMode="numeric"
+              value={duration[part]}
+              onChangeText={text => field.onChange({ ...duration, [part]: text })}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+              style={styles.input}
+            />
+            <AppText variant="caption" style={styles.unit}>
+              {t(`duration.${part}Unit`)}
+            </AppText>
+          </Fragment>
         ))}
       </View>
     </Field>
@@ -48,6 +56,7 @@ export const FormDurationField = <Values extends FieldValues>({
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  part: { flex: 1 },
+  box: { gap: SPACING.xs, paddingLeft: SPACING.xs },
+  input: { textAlign: 'right' },
+  unit: { flexShrink: 0 },
 });

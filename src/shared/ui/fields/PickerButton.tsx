@@ -6,11 +6,14 @@ import { Icon } from '../Icon';
 import type { IconName } from '../icons';
 import { Touchable } from '../Touchable';
 import { useFieldBoxStyle } from './Field';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 
 type PickerButtonProps = {
   label: string;
   text: string;
-  icon: IconName;
+  icon?: IconName;
+  /** Leaves out the pill, for a button that shares one with another. */
+  isSegment?: boolean;
   isPlaceholder?: boolean;
   hasError: boolean;
   onPress: () => void;
@@ -22,6 +25,7 @@ export const PickerButton = ({
   label,
   text,
   icon,
+  isSegment = false,
   isPlaceholder = false,
   hasError,
   onPress,
@@ -36,9 +40,9 @@ export const PickerButton = ({
         Keyboard.dismiss();
         onPress();
       }}
-      style={[boxStyle, style]}
+      style={[isSegment ? styles.segment : boxStyle, style]}
     >
-      <Icon name={icon} size={18} />
+      {icon && <Icon name={icon} size={18} />}
       <AppText color={isPlaceholder ? 'textSecondary' : 'text'} style={styles.text}>
         {text}
       </AppText>
@@ -47,5 +51,12 @@ export const PickerButton = ({
 };
 
 const styles = StyleSheet.create({
+  segment: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   text: { fontSize: 16 },
 });

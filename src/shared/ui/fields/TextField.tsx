@@ -1,7 +1,6 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ComponentType, type Ref, useContext, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -9,13 +8,11 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import type { IconName } from '../icons';
-import { IsInsideSheetContext } from '../Sheet';
 import { Field, type FieldProps, useFieldBoxStyle } from './Field';
-
-type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+import { FieldInput, type FieldInputProps } from './FieldInput';
 
 export type TextFieldProps = FieldProps &
-  Omit<InputProps, 'style' | 'secureTextEntry'> & {
+  Omit<FieldInputProps, 'style' | 'secureTextEntry'> & {
     icon?: IconName;
     /** A unit, shown after the text. */
     suffix?: string;
@@ -37,14 +34,10 @@ export const TextField = ({
   ...inputProps
 }: TextFieldProps) => {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordShown, setIsPasswordShown] = useState(false);
   const boxStyle = useFieldBoxStyle(Boolean(error), isFocused);
-  // A sheet moves clear of the keyboard only for its own input component.
-  const Input = (
-    useContext(IsInsideSheetContext) ? BottomSheetTextInput : TextInput
-  ) as ComponentType<InputProps>;
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
@@ -56,11 +49,8 @@ export const TextField = ({
         ]}
       >
         {icon && <Icon name={icon} size={18} />}
-        <Input
+        <FieldInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.textSecondary}
           secureTextEntry={isPassword && !isPasswordShown}
           {...inputProps}
           onFocus={event => {
@@ -71,11 +61,7 @@ export const TextField = ({
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[
-            styles.input,
-            inputProps.multiline && styles.multiline,
-            { color: inputProps.readOnly ? colors.textSecondary : colors.text },
-          ]}
+          style={inputProps.multiline && styles.multiline}
         />
         {suffix ? (
           <AppText variant="caption" style={styles.suffix}>
@@ -97,14 +83,6 @@ export const TextField = ({
 
 const styles = StyleSheet.create({
   passwordBox: { paddingRight: SPACING.xs },
-  input: {
-    flex: 1,
-    alignSelf: 'stretch',
-    minWidth: 0,
-    paddingVertical: 10,
-    paddingHorizontal: 0,
-    fontSize: 16,
-  },
   multiline: { minHeight: 88, paddingTop: SPACING.md, textAlignVertical: 'top' },
   suffix: { flexShrink: 0 },
 });
