@@ -121,3 +121,28 @@ test('Log another repeats the last type, and Undo removes it', async ({ account,
 
   await expect(rows).toHaveCount(1);
 });
+
+test('an edit keeps the emergency dose that another phone added meanwhile', async ({
+  account,
+  openPhone,
+}) => {
+  await account.pushRecords({
+    medications: [MIDAZOLAM],
+    events: [buildEvent({ seizureType: 'absence' })],
+  });
+  const page = await openPhone({ account });
+  const otherPage = await openPhone({ account });
+  await pressButton(page, /^Absence seizure/);
+  await fillField(page, 'Notes', 'At dinner');
+  await pressButton(otherPage, /^Absence seizure/);
+  await pressButton(otherPage, /^Emergency medication/);
+  await otherPage.getByRole('radio', { name: 'Midazolam' }).click();
+  await pressButton(otherPage, 'Save');
+  await expectText(page, /^Emergency dose at/);
+
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => account.pullRecords('events'))
+    .toMatchObject([{ notes: 'At dinner', emergencyDose: 2 }]);
+});

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { SampleName } from '../../../dev/demo/sampleDiaries';
-import { HOUR_MS } from '../../../src/domain/dates';
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain/dates';
 import {
   advanceTime,
   expectText,
@@ -47,6 +47,18 @@ export const STATES: ScreenState[] = [
     sample,
     open: (page: Page) => openTimer(page),
   })),
+  {
+    name: 'today-log-another',
+    sample: 'typical',
+    open: async page => {
+      await openLogEvent(page);
+      await page.getByRole('combobox', { name: 'Seizure type' }).selectOption('focal_impaired');
+      await pressButton(page, 'Save');
+      await advanceTime(page, MINUTE_MS);
+      await pressButton(page, /^Log another focal/);
+      await expectText(page, 'seizures logged today');
+    },
+  },
   { name: 'log-event', sample: 'typical', open: openLogEvent },
   {
     name: 'log-event-first',

@@ -7,6 +7,7 @@ import { readAmount, writeAmount } from '../../domain/amounts';
 import { LIMITS } from '../../domain/limits';
 import type { LocalDate } from '../../domain/records';
 import { createCheckedTextSchema, createTextSchema } from '../../shared/forms/fieldSchemas';
+import { pickChangedFields } from '../../shared/forms/pickChangedFields';
 
 const MAX_SLEEP_HOURS = 24;
 const SCALE_BOUNDS = { min: 1, max: 5 };
@@ -26,16 +27,10 @@ const parseAnswers = (values: CheckInFormValues): CheckInAnswers => ({
 export const hasAnswer = (values: CheckInFormValues): boolean =>
   !isEqual(parseAnswers(values), EMPTY_ANSWERS);
 
-/** Saving only these keeps the answers that another phone gave while the form was open. */
 export const getChangedAnswers = (
   initialAnswers: CheckInAnswers,
   values: CheckInFormValues,
-): Partial<CheckInAnswers> =>
-  Object.fromEntries(
-    Object.entries(parseAnswers(values)).filter(
-      ([name, value]) => !isEqual(value, initialAnswers[name as keyof CheckInAnswers]),
-    ),
-  );
+): Partial<CheckInAnswers> => pickChangedFields(initialAnswers, parseAnswers(values));
 
 export const findDateError = (date: LocalDate, today: LocalDate): string | null => {
   if (date > today) {

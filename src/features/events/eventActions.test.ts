@@ -3,16 +3,23 @@ import { buildEvent } from '../../../test/builders';
 import { MIDAZOLAM, readAllDoseLogs, readAllEvents } from '../../../test/emergencyDiary';
 import { createTestDevice } from '../../../test/testDevice';
 import { deriveEmergencyDoseId } from '../../domain/recordIds';
-import type { DoseLog } from '../../domain/records';
+import type { DiaryEvent, DoseLog } from '../../domain/records';
 import { saveRecords } from '../../shared/database/localWrites';
 
 const seizure = buildEvent({ emergencyMedId: MIDAZOLAM.id, emergencyDose: 2 });
 const EARLIER_START = '2027-01-09T23:00:00.000Z';
 
+const NO_DOSE = { emergencyMedId: null, emergencyDose: null };
+
+const createEdit = (changes: Partial<DiaryEvent> = {}, initialEvent = seizure) => ({
+  initialEvent,
+  editedEvent: { ...initialEvent, ...changes },
+});
+
 /** A phone that holds `seizure`, with `logChanges` applied to its emergency DoseLog. */
 const createDeviceWithSeizure = async (logChanges: Partial<DoseLog> = {}) => {
   const { database, clock } = await createTestDevice({ medications: [MIDAZOLAM] });
-  await saveEvent(database, clock, seizure);
+  await saveEvent(database, clock, createEdit());
   const [log] = await readAllDoseLogs(database);
   await database.write(transaction =>
     saveRecords(transaction, 'dose_logs', [{ ...log, ...logChanges }], clock.getTime()),
@@ -24,7 +31,7 @@ describe('saveEvent', () => {
   test('creates a taken DoseLog for the emergency medication', async () => {
     const { database, clock } = await createTestDevice();
 
-    await saveEvent(database, clock, seizure);
+    await saveEvent(database, clock, createEdit());
 
     expect(await readAllDoseLogs(database)).toMatchObject([
       {
@@ -41,7 +48,7 @@ describe('saveEvent', () => {
   test('updates the amount of the same DoseLog and keeps its feeling', async () => {
     const { database, clock } = await createDeviceWithSeizure({ feeling: 2 });
 
-    await saveEvent(database, clock, { ...seizure, emergencyDose: 1 });
+    await saveEvent(database, clock, createEdit({ emergencyDose: 1 }));
 
     expect(await readAllDoseLogs(database)).toMatchObject([{ amount: 1, feeling: 2 }]);
   });
@@ -49,7 +56,7 @@ describe('saveEvent', () => {
   test('moves the DoseLog with the start of the event', async () => {
     const { database, clock } = await createDeviceWithSeizure();
 
-    await saveEvent(database, clock, { ...seizure, startedAt: EARLIER_START });
+    await saveEvent(database, clock, createEdit({ startedAt: EARLIER_START }));
 
     expect(await readAllDoseLogs(database)).toMatchObject([
       { actedAt: EARLIER_START, localDate: '2027-01-09' },
@@ -60,7 +67,7 @@ describe('saveEvent', () => {
     const actedAt = '2027-01-10T09:05:00.000Z';
     const { database, clock } = await createDeviceWithSeizure({ actedAt });
 
-    await saveEvent(database, clock, { ...seizure, startedAt: EARLIER_START });
+    await saveEvent(database, clock, createEdit({ startedAt: EARLIER_START }));
 
     expect(await readAllDoseLogs(database)).toMatchObject([{ actedAt }]);
   });
@@ -69,7 +76,7 @@ describe('saveEvent', () => {
     const { database, clock } = await createDeviceWithSeizure();
     const expectedLogs = await readAllDoseLogs(database);
 
-    await saveEvent(database, clock, { ...seizure, notes: 'Edited' });
+    await saveEvent(database, clock, createEdit({ notes: 'Edited' }));
 
     expect(await readAllDoseLogs(database)).toEqual(expectedLogs);
   });
@@ -77,7 +84,7 @@ describe('saveEvent', () => {
   test('deletes the DoseLog when the medication is removed', async () => {
     const { database, clock } = await createDeviceWithSeizure();
 
-    await saveEvent(database, clock, { ...seizure, emergencyMedId: null, emergencyDose: null });
+    await saveEvent(database, clock, createEdit(NO_DOSE));
 
     expect(await readAllDoseLogs(database)).toEqual([]);
   });
@@ -86,9 +93,52 @@ describe('saveEvent', () => {
     const { database, clock, services } = await createTestDevice();
     services.sqlDriver.failStatements(/INSERT OR REPLACE INTO "dose_logs"/);
 
-    await expect(saveEvent(database, clock, seizure)).rejects.toThrow();
+    await expect(saveEvent(database, clock, createEdit())).rejects.toThrow();
 
     expect(await readAllEvents(database)).toEqual([]);
+  });
+});
+
+describe('saveEvent after another phone changed the event', () => {
+  test('keeps an emergency dose that was added while the form was open', async () => {
+    const { database, clock } = await createDeviceWithSeizure();
+
+    await saveEvent(database, clock, createEdit({ notes: 'Edited' }, { ...seizure, ...NO_DOSE }));
+
+    expect(await readAllEvents(database)).toMatchObject([{ notes: 'Edited', emergencyDose: 2 }]);
+    expect(await readAllDoseLogs(database)).toHaveLength(1);
+  });
+
+  test('saves an edited amount with the medication that the form showed', async () => {
+    const { database, clock } = await createDeviceWithSeizure();
+    await saveEvent(database, clock, createEdit(NO_DOSE));
+
+    await saveEvent(database, clock, createEdit({ emergencyDose: 1 }));
+
+    expect(await readAllDoseLogs(database)).toMatchObject([
+      { medicationId: MIDAZOLAM.id, amount: 1 },
+    ]);
+  });
+
+  test('saves the whole form when the kind was changed', async () => {
+    const { database, clock } = await createDeviceWithSeizure();
+    await saveEvent(database, clock, createEdit({ kind: 'other', ...NO_DOSE }));
+
+    await saveEvent(database, clock, createEdit({ seizureCount: 3 }));
+
+    expect(await readAllEvents(database)).toMatchObject([{ kind: 'seizure', seizureCount: 3 }]);
+  });
+
+  test('keeps a dose that the winning version of the event does not name', async () => {
+    const { database, clock } = await createDeviceWithSeizure();
+    const winner = { ...seizure, ...NO_DOSE };
+    await database.write(transaction =>
+      saveRecords(transaction, 'events', [winner], clock.getTime()),
+    );
+
+    await saveEvent(database, clock, createEdit({ startedAt: EARLIER_START }, winner));
+
+    expect(await readAllDoseLogs(database)).toHaveLength(1);
   });
 });
 

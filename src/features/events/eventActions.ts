@@ -1,4 +1,4 @@
-import { createNewEvent } from './eventForm';
+import { createNewEvent, type EventEdit, mergeEventEdit } from './eventForm';
 import { toTime } from '../../domain/dates';
 import { createUnscheduledLogDraft } from '../../domain/doseLogDrafts';
 import { deriveEmergencyDoseId } from '../../domain/recordIds';
@@ -28,7 +28,9 @@ const reconcileEmergencyDose = async (
   const id = deriveEmergencyDoseId(event.id);
   const log = await readRecord(transaction, 'dose_logs', id);
   if (event.emergencyMedId === null || event.emergencyDose === null) {
-    await deleteRecords(transaction, 'dose_logs', log ? [id] : [], now);
+    // A sync conflict can leave a dose that the event does not name. The user did not remove it.
+    const isRemoved = log !== null && Boolean(previousEvent?.emergencyMedId);
+    await deleteRecords(transaction, 'dose_logs', isRemoved ? [id] : [], now);
     return;
   }
   // A dose that was recorded with its real time keeps it. Any other follows the event's start.
@@ -49,9 +51,9 @@ const reconcileEmergencyDose = async (
 const writeEvent = async (
   transaction: Transaction,
   event: Draft<DiaryEvent>,
+  previousEvent: DiaryEvent | null,
   now: number,
 ): Promise<void> => {
-  const previousEvent = await readRecord(transaction, 'events', event.id);
   const deviceLabel = previousEvent
     ? previousEvent.deviceLabel
     : await readSetting(transaction, DEVICE_LABEL);
@@ -63,8 +65,12 @@ const writeEvent = async (
 export const saveEvent = (
   database: AccountDatabase,
   clock: Clock,
-  event: Draft<DiaryEvent>,
-): Promise<void> => database.write(transaction => writeEvent(transaction, event, clock.getTime()));
+  edit: EventEdit,
+): Promise<void> =>
+  database.write(async transaction => {
+    const storedEvent = await readRecord(transaction, 'events', edit.editedEvent.id);
+    await writeEvent(transaction, mergeEventEdit(edit, storedEvent), storedEvent, clock.getTime());
+  });
 
 /** Logs a seizure in one tap and returns it. A double tap returns the first tap's seizure. */
 export const logSeizureNow = (
@@ -79,7 +85,7 @@ export const logSeizureNow = (
       return lastSeizure;
     }
     const event = { ...createNewEvent(clock), seizureType };
-    await writeEvent(transaction, event, now);
+    await writeEvent(transaction, event, null, now);
     return event;
   });
 

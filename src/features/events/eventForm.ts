@@ -20,6 +20,7 @@ import {
   createWholeNumberSchema,
   findFutureTimeError,
 } from '../../shared/forms/fieldSchemas';
+import { pickChangedFields } from '../../shared/forms/pickChangedFields';
 import type { Clock } from '../../shared/services/Clock';
 import { readClock } from '../../shared/services/useNow';
 
@@ -147,4 +148,23 @@ export const applyEventForm = (
       emergencyDose: emergencyMedId === null ? null : readAmount(values.emergencyDose),
     }),
   });
+};
+
+export type EventEdit = { initialEvent: Draft<DiaryEvent>; editedEvent: Draft<DiaryEvent> };
+
+/** Applies the edit's changes to `storedEvent`, which another phone may have changed or deleted. */
+export const mergeEventEdit = (
+  { initialEvent, editedEvent }: EventEdit,
+  storedEvent: DiaryEvent | null,
+): Draft<DiaryEvent> => {
+  // The form's changes may not exist on an event of another kind.
+  if (storedEvent?.kind !== initialEvent.kind) {
+    return editedEvent;
+  }
+  const changes = pickChangedFields(initialEvent, editedEvent);
+  // An amount is in its medication's unit, so both come from one version.
+  const { emergencyMedId, emergencyDose } =
+    'emergencyMedId' in changes || 'emergencyDose' in changes ? editedEvent : storedEvent;
+  const mergedEvent = { ...storedEvent, ...changes, emergencyMedId, emergencyDose };
+  return applyEventForm(mergedEvent, getEventFormValues(mergedEvent));
 };

@@ -1,3 +1,4 @@
+import { saveEvent } from './eventActions';
 import { readEventSuggestions, readEventSummary, readEventTreatment } from './eventQueries';
 import { buildEvent } from '../../../test/builders';
 import { MIDAZOLAM } from '../../../test/emergencyDiary';
@@ -59,4 +60,27 @@ test.each([
   );
 
   expect(treatment.medications).toHaveLength(expectedCount);
+});
+
+test('lists the dose of an event that lost its medication in a sync conflict', async () => {
+  const event = buildEvent();
+  const { database, clock } = await createTestDevice({ medications: [MIDAZOLAM] });
+  const editedEvent = { ...event, emergencyMedId: MIDAZOLAM.id, emergencyDose: 2 };
+  await saveEvent(database, clock, { initialEvent: event, editedEvent });
+
+  const treatment = await database.read(reader => readEventTreatment(reader, event));
+
+  expect(treatment.furtherDoses).toMatchObject([{ log: { amount: 2 } }]);
+});
+
+test('counts the seizures on the date of the last one', async () => {
+  const events = [
+    buildEvent({ startedAt: '2027-01-09T23:55:00.000Z' }),
+    buildEvent({ startedAt: '2027-01-10T08:00:00.000Z', seizureCount: 4 }),
+    buildEvent({ startedAt: '2027-01-10T09:00:00.000Z' }),
+    buildEvent({ startedAt: '2027-01-10T10:00:00.000Z', kind: 'aura' }),
+  ];
+  const { database } = await createTestDevice({ events });
+
+  expect((await database.read(readEventSummary)).lastDateSeizureCount).toBe(5);
 });

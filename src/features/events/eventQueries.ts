@@ -3,10 +3,20 @@ import { desc } from 'drizzle-orm';
 
 import { indexById } from '../../domain/collections';
 import { deriveEmergencyDoseId } from '../../domain/recordIds';
-import type { DiaryEvent, DoseLog, Draft, Medication, SeizureType } from '../../domain/records';
+import type {
+  DiaryEvent,
+  DoseLog,
+  Draft,
+  LocalDate,
+  Medication,
+  SeizureType,
+} from '../../domain/records';
+import { countSeizures } from '../../domain/statistics/frequency';
 import { deduplicateTags, DEFAULT_TRIGGERS } from '../../domain/tags';
+import { getEventDate } from '../../domain/timezones';
 import type { Reader } from '../../shared/database/accountDatabase';
 import { useDatabaseQuery } from '../../shared/database/databaseHooks';
+import { readEvents } from '../../shared/database/diaryQueries';
 import {
   readEmergencyMedications,
   readEventDoseLogs,
@@ -23,12 +33,28 @@ const SUGGESTED_TYPE_COUNT = 3;
 const readLatestEvents = ({ orm }: Reader, count: number): Promise<DiaryEvent[]> =>
   orm.select().from(events).orderBy(desc(events.startedAt)).limit(count);
 
-export type EventSummary = { recentEvents: DiaryEvent[]; lastSeizure: DiaryEvent | null };
+const readSeizureCount = async (reader: Reader, date: LocalDate): Promise<number> => {
+  const dateEvents = await readEvents(reader, { from: date, to: date });
+  return countSeizures(dateEvents.filter(event => event.kind === 'seizure'));
+};
 
-export const readEventSummary = async (reader: Reader): Promise<EventSummary> => ({
-  recentEvents: await readLatestEvents(reader, RECENT_EVENT_COUNT),
-  lastSeizure: await readLastSeizure(reader),
-});
+export type EventSummary = {
+  recentEvents: DiaryEvent[];
+  lastSeizure: DiaryEvent | null;
+  /** The number of seizures on the date of `lastSeizure`. */
+  lastDateSeizureCount: number;
+};
+
+export const readEventSummary = async (reader: Reader): Promise<EventSummary> => {
+  const lastSeizure = await readLastSeizure(reader);
+  return {
+    recentEvents: await readLatestEvents(reader, RECENT_EVENT_COUNT),
+    lastSeizure,
+    lastDateSeizureCount: lastSeizure
+      ? await readSeizureCount(reader, getEventDate(lastSeizure))
+      : 0,
+  };
+};
 
 export const useEventSummary = (): UseQueryResult<EventSummary> =>
   useDatabaseQuery({ key: ['eventSummary'], tables: ['events'], read: readEventSummary });
@@ -61,7 +87,7 @@ export const useEventSuggestions = (): UseQueryResult<EventSuggestions> =>
 export type EventTreatment = {
   /** The plan's emergency medications, and the event's own even when it has left the plan. */
   medications: Medication[];
-  /** The event's doses after the one that its own fields describe. */
+  /** The event's doses, except the one that its own fields describe. */
   furtherDoses: { log: DoseLog; medication: Medication }[];
 };
 
@@ -78,11 +104,12 @@ export const readEventTreatment = async (
     ...planMedications,
     ...(await readRecords(reader, 'medications', usedIds)),
   ]);
+  const describedLogId = emergencyMedId === null ? null : deriveEmergencyDoseId(id);
   return {
     medications: [...medicationsById.values()],
     furtherDoses: logs.flatMap(log => {
       const medication = medicationsById.get(log.medicationId);
-      return medication && log.id !== deriveEmergencyDoseId(id) ? { log, medication } : [];
+      return medication && log.id !== describedLogId ? { log, medication } : [];
     }),
   };
 };

@@ -8,15 +8,10 @@ import {
   createTextSchema,
   findTextError,
 } from '../../shared/forms/fieldSchemas';
+import { PHONE_SCHEMA } from '../../shared/forms/phoneSchema';
 
 export type IntroductionValues = { displayName: string; diagnosis: string };
 export type DetailsValues = IntroductionValues & { dateOfBirth: LocalDate | null; phone: string };
-
-const PHONE_PATTERN = /^\+?[\d\s().-]*\d[\d\s().-]*$/;
-
-const findPhoneError = (phone: string): string | null =>
-  findTextError(phone, LIMITS.phoneLength) ??
-  (phone === '' || PHONE_PATTERN.test(phone) ? null : i18next.t('profile:details.phoneInvalid'));
 
 export const INTRODUCTION_SCHEMA: ObjectSchema<IntroductionValues> = object({
   displayName: createTextSchema(LIMITS.nameLength),
@@ -25,7 +20,7 @@ export const INTRODUCTION_SCHEMA: ObjectSchema<IntroductionValues> = object({
 
 export const createDetailsSchema = (today: LocalDate): ObjectSchema<DetailsValues> =>
   INTRODUCTION_SCHEMA.shape({
-    phone: createCheckedTextSchema(findPhoneError),
+    phone: PHONE_SCHEMA,
     dateOfBirth: string()
       .nullable()
       .defined()

@@ -29,7 +29,7 @@ test('stores a cleared field as null', async () => {
 test.each([
   [{ dateOfBirth: '2027-01-11' }, 'between 1900 and today'],
   [{ dateOfBirth: '1899-12-31' }, 'between 1900 and today'],
-  [{ phone: 'call me' }, 'Use digits'],
+  [{ phone: 'call me' }, 'as you would dial it'],
   [{ displayName: 'x'.repeat(81) }, '80 characters or fewer'],
 ])('rejects %j', (changes, expectedMessage) => {
   const values = { ...toDetailsValues(profile), ...changes };

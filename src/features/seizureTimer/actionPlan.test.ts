@@ -28,6 +28,15 @@ test('changes no other profile field', async () => {
   expect(await database.read(readProfile)).toMatchObject(otherFields);
 });
 
+test('keeps the plan that another phone saved when only the contact changes', async () => {
+  const profiles = [buildProfile({ actionPlan: 'Give 2 mL at 5 minutes.' })];
+  const { database, clock } = await createTestDevice({ profiles });
+
+  await saveActionPlan(database, clock, { emergencyContactName: 'Alex' });
+
+  expect(await database.read(readProfile)).toMatchObject({ actionPlan: 'Give 2 mL at 5 minutes.' });
+});
+
 test.each([
   [{ threshold: { minutes: '', seconds: '' } }, /30 s to 1 h/],
   [{ threshold: { minutes: '', seconds: '29' } }, /30 s to 1 h/],

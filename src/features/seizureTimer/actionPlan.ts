@@ -1,4 +1,3 @@
-import i18next from 'i18next';
 import { object, type ObjectSchema } from 'yup';
 
 import { LIMITS } from '../../domain/limits';
@@ -13,18 +12,12 @@ import {
   readDuration,
   writeDuration,
 } from '../../shared/forms/durationSchema';
-import {
-  createCheckedTextSchema,
-  createTextSchema,
-  findTextError,
-} from '../../shared/forms/fieldSchemas';
+import { createTextSchema } from '../../shared/forms/fieldSchemas';
+import { PHONE_SCHEMA } from '../../shared/forms/phoneSchema';
 import type { Clock } from '../../shared/services/Clock';
 
 /** The emergency services' number depends on where the phone is, so it does not sync. */
 export const EMERGENCY_NUMBER: Setting<string> = { key: 'emergencyNumber', defaultValue: '' };
-
-/** Letters are rejected, because dialling "123 ext 4" as "1234" would reach someone else. */
-const DIALABLE_PATTERN = /^[+(\s]*\d[\d\s().-]*$/;
 
 /** Drops the trunk prefix of "+44 (0)20 …", which is not dialled after a country code. */
 export const toPhoneUrl = (phone: string): string =>
@@ -38,17 +31,11 @@ export type ActionPlanValues = {
   threshold: DurationText;
 };
 
-const phoneSchema = createCheckedTextSchema(text =>
-  text === '' || DIALABLE_PATTERN.test(text)
-    ? findTextError(text, LIMITS.phoneLength)
-    : i18next.t('timer:plan.phoneInvalid'),
-);
-
 export const actionPlanSchema: ObjectSchema<ActionPlanValues> = object({
   actionPlan: createTextSchema(LIMITS.notesLength),
   emergencyContactName: createTextSchema(LIMITS.nameLength),
-  emergencyContactPhone: phoneSchema,
-  emergencyNumber: phoneSchema,
+  emergencyContactPhone: PHONE_SCHEMA,
+  emergencyNumber: PHONE_SCHEMA,
   threshold: createDurationSchema({
     minSec: LIMITS.minAlertThresholdSec,
     maxSec: LIMITS.maxAlertThresholdSec,
@@ -66,14 +53,15 @@ export const readActionPlan = async (reader: Reader): Promise<ActionPlanValues> 
   };
 };
 
-/** Reads the profile inside the transaction, so that its other fields keep their latest values. */
+/** Fields that `changes` leaves out keep their stored value. */
 export const saveActionPlan = (
   database: AccountDatabase,
   clock: Clock,
-  values: ActionPlanValues,
+  changes: Partial<ActionPlanValues>,
 ): Promise<void> =>
   database.write(async transaction => {
     const storedProfile = await readProfile(transaction);
+    const values = { ...(await readActionPlan(transaction)), ...changes };
     const profile: Profile = {
       ...storedProfile,
       actionPlan: values.actionPlan || null,

@@ -112,7 +112,10 @@ test('does not double the dose when the details are saved', async () => {
   await stopTimer(database, clock, { timer, durationSec: 102 });
   const [event] = await readAllEvents(database);
 
-  await saveEvent(database, clock, { ...event, emergencyDose: 1.5 });
+  await saveEvent(database, clock, {
+    initialEvent: event,
+    editedEvent: { ...event, emergencyDose: 1.5 },
+  });
 
   expect(await readAllDoseLogs(database)).toMatchObject([
     { amount: 1.5, actedAt: '2027-01-10T12:01:00.000Z' },

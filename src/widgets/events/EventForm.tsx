@@ -40,14 +40,17 @@ export const EventForm = ({ event, isNew }: EventFormProps) => {
 
   const submitForm = handleSubmit(values => {
     const editedEvent = applyEventForm(event, values);
-    saving.mutate(editedEvent, {
-      onSuccess: () => {
-        closeForm();
-        showToast({
-          message: isNew ? t('logged', { title: getEventTitle(editedEvent) }) : t('changesSaved'),
-        });
+    saving.mutate(
+      { initialEvent: event, editedEvent },
+      {
+        onSuccess: () => {
+          closeForm();
+          showToast({
+            message: isNew ? t('logged', { title: getEventTitle(editedEvent) }) : t('changesSaved'),
+          });
+        },
       },
-    });
+    );
   });
 
   const deleteWithUndo = (): void =>

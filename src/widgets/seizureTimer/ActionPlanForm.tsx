@@ -8,6 +8,7 @@ import {
   saveActionPlan,
 } from '../../features/seizureTimer/actionPlan';
 import { useDatabaseAction } from '../../shared/database/databaseHooks';
+import { pickChangedFields } from '../../shared/forms/pickChangedFields';
 import { useDiscardGuard } from '../../shared/forms/useDiscardGuard';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
@@ -26,7 +27,7 @@ export const ActionPlanForm = ({ defaultValues }: { defaultValues: ActionPlanVal
   const saving = useDatabaseAction(saveActionPlan);
 
   const submitForm = form.handleSubmit(values =>
-    saving.mutate(values, {
+    saving.mutate(pickChangedFields(defaultValues, values), {
       onSuccess: () => {
         closeForm();
         showToast({ message: t('plan.saved') });

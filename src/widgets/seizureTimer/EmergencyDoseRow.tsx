@@ -12,7 +12,8 @@ import {
 } from '../../features/seizureTimer/timerActions';
 import type { EmergencyOption } from '../../features/seizureTimer/timerQueries';
 import { useElapsedSec } from '../../features/seizureTimer/useElapsedSec';
-import { useDatabaseAction } from '../../shared/database/databaseHooks';
+import { useDatabaseAction, useSetting } from '../../shared/database/databaseHooks';
+import { IS_RESTORING } from '../../shared/database/sharedSettings';
 import { formatDateTime, formatTime } from '../../shared/localization/formatDates';
 import { formatAmount } from '../../shared/localization/formatValues';
 import { useServices } from '../../shared/services/servicesContext';
@@ -81,6 +82,7 @@ export const EmergencyDoseRow = ({ medication, lastLog, eventId }: EmergencyDose
   const { t } = useTranslation('timer');
   const { clock } = useServices();
   const today = useToday();
+  const isRestoring = useSetting(IS_RESTORING);
   const recording = useDatabaseAction(recordTimerDose);
   // The time of the press, kept while the sheet asks for the amount.
   const [pendingTime, setPendingTime] = useState<number | null>(null);
@@ -118,7 +120,7 @@ export const EmergencyDoseRow = ({ medication, lastLog, eventId }: EmergencyDose
             ? t('doses.lastGiven', {
                 time: formatDateTime(toTime(lastLog.actedAt), lastLog.timezone, today),
               })
-            : t('doses.neverGiven')}
+            : t(isRestoring ? 'doses.restoring' : 'doses.neverGiven')}
         </AppText>
         {timerLog && <RemoveDoseLink medication={medication} log={timerLog} />}
       </ListRow>

@@ -11,7 +11,6 @@ import { EmptyState } from '../../shared/ui/EmptyState';
 import { QueryView } from '../../shared/ui/QueryView';
 import { Section } from '../../shared/ui/Section';
 import { EventRow } from '../events/EventRow';
-import { LogAnotherRow } from '../events/LogAnotherRow';
 
 const NoEvents = () => {
   const { t } = useTranslation('today');
@@ -42,12 +41,11 @@ export const RecentEvents = () => {
   return (
     <Section title={t('recent.title')}>
       <QueryView query={query}>
-        {({ recentEvents, lastSeizure }) =>
+        {({ recentEvents }) =>
           recentEvents.length === 0 ? (
             <NoEvents />
           ) : (
             <ListCard>
-              {lastSeizure && <LogAnotherRow seizureType={lastSeizure.seizureType} />}
               {recentEvents.map(event => (
                 <EventRow key={event.id} event={event} today={today} />
               ))}

@@ -5,18 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TimeOfDay } from '../../domain/records';
 import { getTimeOfDay } from '../../domain/timezones';
-import { useEventSummary } from '../../features/events/eventQueries';
-import { describeLastSeizure } from '../../features/events/eventTexts';
-import { useProfile, useSetting } from '../../shared/database/databaseHooks';
-import { IS_RESTORING } from '../../shared/database/sharedSettings';
+import { useProfile } from '../../shared/database/databaseHooks';
 import { formatDate } from '../../shared/localization/formatDates';
 import { useNow } from '../../shared/services/useNow';
-import { SPACING, TYPOGRAPHY } from '../../shared/theme/metrics';
+import { SPACING } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Gradient } from '../../shared/ui/Gradient';
 import { IconButton } from '../../shared/ui/IconButton';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { LastSeizureSummary } from '../events/LastSeizureSummary';
 import { TimerButton } from '../seizureTimer/TimerButton';
 
 const getDayPeriod = (timeOfDay: TimeOfDay): 'morning' | 'afternoon' | 'evening' => {
@@ -32,8 +30,6 @@ export const TodayHeader = () => {
   const insets = useSafeAreaInsets();
   const { now, timezone, today } = useNow();
   const firstName = useProfile().data?.displayName.split(' ')[0];
-  const summary = useEventSummary().data;
-  const isRestoring = useSetting(IS_RESTORING);
   const greeting = t(`greetings.${getDayPeriod(getTimeOfDay(now, timezone))}`);
 
   return (
@@ -66,13 +62,7 @@ export const TodayHeader = () => {
         />
         <TimerButton style={styles.timerButton} />
       </WrapRow>
-      <View style={styles.lastSeizure}>
-        {summary && !isRestoring && (
-          <AppText variant="control" color="onGradient" isCentered>
-            {describeLastSeizure(summary.lastSeizure, today)}
-          </AppText>
-        )}
-      </View>
+      <LastSeizureSummary />
     </View>
   );
 };
@@ -88,5 +78,4 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   logButton: { flexGrow: 5, paddingHorizontal: SPACING.lg },
   timerButton: { flexGrow: 1, minHeight: 64, paddingHorizontal: SPACING.md, borderRadius: 32 },
-  lastSeizure: { minHeight: TYPOGRAPHY.control.lineHeight },
 });

@@ -1,11 +1,15 @@
 import i18next from 'i18next';
 
-import { countDaysBetween, toTime } from '../../domain/dates';
+import type { EventSummary } from './eventQueries';
+import { countDaysBetween, toTime, DAY_MS } from '../../domain/dates';
 import type { DiaryEvent, LocalDate } from '../../domain/records';
 import { getEventDate } from '../../domain/timezones';
 import { formatTime } from '../../shared/localization/formatDates';
 
-export const describeLastSeizure = (seizure: DiaryEvent | null, today: LocalDate): string => {
+export const describeLastSeizure = (
+  { lastSeizure: seizure, lastDateSeizureCount }: Omit<EventSummary, 'recentEvents'>,
+  today: LocalDate,
+): string => {
   if (!seizure) {
     return i18next.t('today:lastSeizure.none');
   }
@@ -14,6 +18,11 @@ export const describeLastSeizure = (seizure: DiaryEvent | null, today: LocalDate
     return i18next.t('today:lastSeizure.daysAgo', { dayCount });
   }
   return i18next.t(dayCount === 1 ? 'today:lastSeizure.yesterday' : 'today:lastSeizure.today', {
+    count: lastDateSeizureCount,
     time: formatTime(toTime(seizure.startedAt), seizure.timezone),
   });
 };
+
+/** A seizure can be repeated in one tap for 24 hours, the time in which it can join a cluster. */
+export const isRepeatable = (seizure: DiaryEvent, now: number): boolean =>
+  now - toTime(seizure.startedAt) <= DAY_MS;

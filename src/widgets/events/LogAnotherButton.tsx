@@ -6,14 +6,13 @@ import { deleteEvent, logSeizureNow } from '../../features/events/eventActions';
 import { useDatabaseAction } from '../../shared/database/databaseHooks';
 import { formatTime } from '../../shared/localization/formatDates';
 import { getEventTitle } from '../../shared/localization/formatValues';
-import { Badge } from '../../shared/ui/Badge';
-import { ListRow } from '../../shared/ui/ListRow';
+import { Button } from '../../shared/ui/Button';
 import { useToast } from '../../shared/ui/ToastProvider';
 
-type LogAnotherRowProps = { seizureType: SeizureType | null };
+type LogAnotherButtonProps = { seizureType: SeizureType | null };
 
 /** Logs one more seizure of `seizureType` in one tap. */
-export const LogAnotherRow = ({ seizureType }: LogAnotherRowProps) => {
+export const LogAnotherButton = ({ seizureType }: LogAnotherButtonProps) => {
   const { t } = useTranslation(['today', 'common']);
   const showToast = useToast();
   const logging = useDatabaseAction(logSeizureNow);
@@ -24,17 +23,17 @@ export const LogAnotherRow = ({ seizureType }: LogAnotherRowProps) => {
     logging.mutate(seizureType, {
       onSuccess: ({ id, startedAt, timezone }) =>
         showToast({
-          message: t('recent.logged', { title, time: formatTime(toTime(startedAt), timezone) }),
+          message: t('logAnother.logged', { title, time: formatTime(toTime(startedAt), timezone) }),
           action: { label: t('common:actions.undo'), onPress: () => deletion.mutate(id) },
         }),
     });
 
   return (
-    <ListRow
-      leading={<Badge tone="accent" icon="repeat" />}
-      title={t('recent.logAnother')}
-      subtitle={t('recent.logAnotherHint', { title: title.toLowerCase() })}
-      endIcon="plus"
+    <Button
+      variant="overlay"
+      size="small"
+      icon="plus"
+      label={t('logAnother.action', { title: title.toLowerCase() })}
       onPress={logWithUndo}
     />
   );

@@ -1,0 +1,20 @@
+import { describeLastSeizure, isRepeatable } from './lastSeizure';
+import { buildEvent } from '../../../test/builders';
+
+test.each([
+  ['2027-01-10T00:05:00.000Z', 1, 'Last seizure logged today at 00:05'],
+  ['2027-01-10T09:30:00.000Z', 5, '5 seizures logged today, the last at 09:30'],
+  ['2027-01-09T23:55:00.000Z', 1, 'Last seizure logged yesterday at 23:55'],
+  ['2027-01-04T23:55:00.000Z', 3, 'Last seizure logged 6 days ago'],
+])('describes a seizure at %s with %i on its date', (startedAt, seizureCount, expectedText) => {
+  const summary = { lastSeizure: buildEvent({ startedAt }), lastDateSeizureCount: seizureCount };
+
+  expect(describeLastSeizure(summary, '2027-01-10')).toBe(expectedText);
+});
+
+test.each([
+  ['2027-01-09T12:00:00.000Z', true],
+  ['2027-01-09T11:59:00.000Z', false],
+])('offers to repeat a seizure at %s for 24 hours', (startedAt, expected) => {
+  expect(isRepeatable(buildEvent({ startedAt }), Date.parse('2027-01-10T12:00Z'))).toBe(expected);
+});
