@@ -4,6 +4,7 @@ import type { LocalDate, Plan, ScheduleSlot } from './records';
 import {
   findVersionInForce,
   groupVersionsBySeries,
+  isSingleDoseStop,
   isStoppedAt,
   listStopsForSlot,
 } from './schedule';
@@ -33,7 +34,7 @@ export const getExactRegimen = (plan: Plan, medicationId: string, date: LocalDat
   return listVersionsInForce(slots, date).filter(
     slot =>
       !isStoppedAt(
-        listStopsForSlot(stops, slot),
+        listStopsForSlot(stops, slot).filter(stop => !isSingleDoseStop(stop)),
         resolveWallClock(date, slot.timeOfDay, slot.timezone),
       ),
   );

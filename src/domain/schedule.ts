@@ -43,6 +43,12 @@ export const listStopsForSlot = (stops: ScheduleStop[], slot: ScheduleSlot): Sch
       (stop.seriesId === null || stop.seriesId === slot.seriesId),
   );
 
+/** A stop of this length cancels the one dose at `stoppedAt`, and is no change of regimen. */
+export const SINGLE_DOSE_STOP_MS = 1;
+
+export const isSingleDoseStop = ({ stoppedAt, resumedAt }: ScheduleStop): boolean =>
+  resumedAt !== null && toTime(resumedAt) - toTime(stoppedAt) === SINGLE_DOSE_STOP_MS;
+
 export const isStoppedAt = (stops: ScheduleStop[], time: number): boolean =>
   stops.some(
     stop =>

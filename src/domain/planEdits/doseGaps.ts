@@ -1,4 +1,5 @@
 import type { EditContext } from './editContext';
+import { listOmittedDoses } from './omittedDoses';
 import { sortBy } from '../collections';
 import { addDays, toTime } from '../dates';
 import { type Dose, isDoseOpen, listDoses } from '../doses';
@@ -37,11 +38,11 @@ export const listDosesAround = (
   );
 };
 
-const listChangedGaps = (oldDoses: Dose[], newDoses: Dose[]): DoseGap[] => {
+const listChangedGaps = (oldDoses: Dose[], newDoses: Dose[], omittedDoses: Dose[]): DoseGap[] => {
   // Doses that an edit adds or removes are no change of time.
   const oldTimes = new Map(oldDoses.map(dose => [dose.key, dose.scheduledTime]));
   const keptDoses = newDoses.filter(dose => oldTimes.has(dose.key));
-  const keptKeys = new Set(keptDoses.map(dose => dose.key));
+  const keptKeys = new Set([...keptDoses, ...omittedDoses].map(dose => dose.key));
   const usualDoses = oldDoses.filter(dose => keptKeys.has(dose.key));
   const isMoved = (dose: Dose): boolean => oldTimes.get(dose.key) !== dose.scheduledTime;
 
@@ -74,6 +75,7 @@ export const listUnusualGaps = (
       listChangedGaps(
         listDosesAround(oldPlan, id, date, context),
         listDosesAround(newPlan, id, date, context),
+        listOmittedDoses(newPlan, context),
       ).find(
         ({ gapMs, usualGapMs }) =>
           gapMs < usualGapMs * MIN_GAP_RATIO || gapMs > usualGapMs * MAX_GAP_RATIO,

@@ -1,4 +1,5 @@
 import { applyStepEdit, getStepSchedule } from './doseSteps';
+import { listEditableSlots } from './runningSeries';
 import { switchTimezone } from './travel';
 import { buildPlan } from '../../../test/builders';
 import {
@@ -6,6 +7,7 @@ import {
   createTime,
   describeDoses,
   editMedication,
+  takeDose,
   toDate,
 } from '../../../test/planEditing';
 
@@ -142,4 +144,33 @@ it('adds a step after one whose only time was removed', () => {
 
 it('refuses a step that would change today', () => {
   expect(() => addStep(dailyPlan, 10, [morning(50)])).toThrow(RangeError);
+});
+
+describe('after a midnight dose is taken early and its time is changed', () => {
+  const midnightPlan = buildPlan({ seriesId, timeOfDay: '00:00', doseAmount: 25 });
+  const { id } = midnightPlan.medications[0];
+  const lateEvening = createContext('10 23:30', takeDose(midnightPlan, 0, 11));
+  const editedPlan = editMedication(midnightPlan, lateEvening, {
+    changedTimes: [{ seriesId, timeOfDay: '01:00' }],
+  });
+
+  it('keeps the new time when a step is added', () => {
+    const times = [{ seriesId, timeOfDay: '01:00', doseAmount: 50 }];
+    const addedStep = { date: toDate(13), times, intervalDays: 1 };
+
+    const plan = applyStepEdit(
+      editedPlan,
+      { medicationId: id, removedDate: null, addedStep },
+      lateEvening,
+    );
+
+    expect(describeDoses(plan, lateEvening, 12, 13)).toEqual([
+      '12 01:00 25 due',
+      '13 01:00 50 due',
+    ]);
+  });
+
+  it('shows the new time on the form', () => {
+    expect(listEditableSlots(editedPlan, id, lateEvening)).toMatchObject([{ timeOfDay: '01:00' }]);
+  });
 });

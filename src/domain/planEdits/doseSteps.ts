@@ -19,7 +19,7 @@ import {
   type Regimen,
   selectMedicationPlan,
 } from '../regimens';
-import { listScheduledDoses } from '../schedule';
+import { isSingleDoseStop, listScheduledDoses } from '../schedule';
 
 /** The whole regimen from `date` until the next step. */
 export type DoseStep = { date: LocalDate; regimen: Regimen };
@@ -39,13 +39,30 @@ export type StepEdit = {
   addedStep: StepInput | null;
 };
 
+/** True when a time or zone changes on `date` and no dosage does. */
+const isTimeEditDate = (plan: Plan, medicationId: string, date: LocalDate): boolean => {
+  const [before, after] = [addDays(date, -1), date].map(day =>
+    listRunningSlots(plan, medicationId, day),
+  );
+  return (
+    listChangedSlots(before, after).length === 0 &&
+    after.some(({ seriesId, timeOfDay, timezone }) =>
+      before.every(slot => !hasFields(slot, { seriesId, timeOfDay, timezone })),
+    )
+  );
+};
+
 const getBaseStep = (plan: Plan, medicationId: string, now: number): DoseStep => {
   // After a switch to a zone further west, a dose dated tomorrow can be past already.
   const currentDate = listScheduledDoses(plan, getNearRange(now))
     .filter(dose => dose.scheduledTime <= now)
     .map(dose => dose.localDate)
     .reduce(getLaterDate, getCurrentDate(plan, medicationId, now));
-  const lastDate = addDays(currentDate, isTransitionDate(plan, medicationId, currentDate) ? 1 : 0);
+  // An edit starts in two days only when tomorrow's dose is already answered.
+  const isTomorrowFixed =
+    isTransitionDate(plan, medicationId, currentDate) ||
+    isTimeEditDate(plan, medicationId, addDays(currentDate, 2));
+  const lastDate = addDays(currentDate, isTomorrowFixed ? 1 : 0);
   const date = addDays(lastDate, 1);
   const nextSlots = listVersionsInForce(plan.slots, date);
   // An edit of time, weekdays or zone that starts on `date` must outlive a step with that date.
@@ -78,7 +95,7 @@ const clearSteps = (plan: Plan, medicationId: string, date: LocalDate, timezone:
     ...plan,
     slots: plan.slots.filter(slot => slot.medicationId !== medicationId || slot.startDate < date),
     stops: plan.stops.flatMap(stop => {
-      if (stop.medicationId !== medicationId || stop.seriesId === null) {
+      if (stop.medicationId !== medicationId || stop.seriesId === null || isSingleDoseStop(stop)) {
         return stop;
       }
       if (stop.stoppedAt >= boundary) {

@@ -39,6 +39,8 @@ export const listEditableSlots = (
   return sortBy([...latestSlots.values()], slot => slot.timeOfDay).map(slot => {
     const editDate = getFirstEditableDate(plan, slot.seriesId, context);
     const version = findVersionInForce(listVersions(plan, slot.seriesId), editDate) ?? slot;
-    return { ...slot, doseAmount: version.doseAmount };
+    return version.startDate > slot.startDate
+      ? version
+      : { ...slot, doseAmount: version.doseAmount };
   });
 };

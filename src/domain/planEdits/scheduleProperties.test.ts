@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { applyStepEdit, getStepSchedule } from './doseSteps';
 import { getNearRange } from './editContext';
+import { listOmittedDoses } from './omittedDoses';
 import { listEditableSlots } from './runningSeries';
 import { switchTimezone } from './travel';
 import { createTime, editMedication } from '../../../test/planEditing';
@@ -126,12 +127,14 @@ const runScenario = ({ operations, timesOfDay, ...start }) => {
     const oldDoses = listDoses(plan, context.logs, range, context.now);
     const slots = listEditableSlots(plan, plan.medications[0].id, context);
     const slot = slots[slotIndex % slots.length] ?? plan.slots[0];
+    const oldOmittedDoses = listOmittedDoses(plan, context);
     const oldDate = getLocalDate(context.now, context.timezone);
 
     plan = OPERATIONS[operation.kind](plan, context, operation, slot);
     context.timezone = operation.timezone ?? context.timezone;
     const newDoses = listDoses(plan, context.logs, range, context.now);
-    return { plan, oldDoses, newDoses, operation, oldDate, now: context.now };
+    const omittedDoses = { old: oldOmittedDoses, new: listOmittedDoses(plan, context) };
+    return { plan, oldDoses, newDoses, omittedDoses, operation, oldDate, now: context.now };
   });
 };
 
@@ -173,10 +176,12 @@ it('leaves no dose to come while the medication is archived', () => {
   });
 });
 
-it('neither adds nor drops a dose in a zone switch', () => {
-  assertAfterEachOperation(({ oldDoses, newDoses, operation }) => {
+it('adds no dose in a zone switch, and drops none that it does not list as omitted', () => {
+  assertAfterEachOperation(({ oldDoses, newDoses, omittedDoses, operation }) => {
     const listKeys = doses =>
       doses.flatMap(dose => (operation.kind === 'switchZone' ? dose.key : [])).sort();
-    expect(listKeys(newDoses)).toEqual(listKeys(oldDoses));
+    expect(listKeys([...newDoses, ...omittedDoses.new])).toEqual(
+      listKeys([...oldDoses, ...omittedDoses.old]),
+    );
   });
 });

@@ -4,13 +4,18 @@ import { isDoseOpen, MISSED_AFTER_MS } from '../doses';
 import { createRandomId } from '../recordIds';
 import type { Medication, Plan, ScheduleStop } from '../records';
 import { selectMedicationPlan } from '../regimens';
+import { isSingleDoseStop } from '../schedule';
 
 /** One series, or the whole medication when `seriesId` is null. */
 export type StopScope = Pick<ScheduleStop, 'medicationId' | 'seriesId'>;
 
+/** Leaves out single-dose stops, which only a zone switch adds or removes. */
 export const listScopeStops = (plan: Plan, scope: StopScope): ScheduleStop[] =>
   plan.stops.filter(
-    stop => stop.medicationId === scope.medicationId && stop.seriesId === scope.seriesId,
+    stop =>
+      stop.medicationId === scope.medicationId &&
+      stop.seriesId === scope.seriesId &&
+      !isSingleDoseStop(stop),
   );
 
 export const isStoppedIndefinitely = (plan: Plan, scope: StopScope, time: number): boolean =>
@@ -18,9 +23,15 @@ export const isStoppedIndefinitely = (plan: Plan, scope: StopScope, time: number
     stop => stop.resumedAt === null && toTime(stop.stoppedAt) <= time,
   );
 
-export const addStop = (plan: Plan, { medicationId, seriesId }: StopScope, time: number): Plan => {
+export const addStop = (
+  plan: Plan,
+  { medicationId, seriesId }: StopScope,
+  time: number,
+  resumeTime?: number,
+): Plan => {
   const stoppedAt = toInstant(time);
-  const stop = { medicationId, seriesId, stoppedAt, resumedAt: null };
+  const resumedAt = resumeTime === undefined ? null : toInstant(resumeTime);
+  const stop = { medicationId, seriesId, stoppedAt, resumedAt };
   return {
     ...plan,
     stops: [...plan.stops, { ...stop, id: createRandomId(), updatedAt: stoppedAt }],

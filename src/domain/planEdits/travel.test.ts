@@ -1,4 +1,5 @@
-import { findHomeTimezone, listNextDoses, switchTimezone } from './travel';
+import { listNextDoses } from './nextDoses';
+import { findHomeTimezone, switchTimezone } from './travel';
 import { buildDoseLog, buildPlan } from '../../../test/builders';
 import { createContext, describeDoses, editMedication } from '../../../test/planEditing';
 import { HOUR_MS, toInstant, toTime } from '../dates';
@@ -15,7 +16,7 @@ describe('a flight from New York to London', () => {
   const context = { now: toTime('2027-06-11T06:00Z'), timezone: LONDON, logs };
 
   const describeNextDose = chosenPlan => {
-    const [{ dose, gapMs }] = listNextDoses(chosenPlan, context);
+    const [{ dose, gapMs }] = listNextDoses(chosenPlan, context)[0].doses;
     return [toInstant(dose.scheduledTime), gapMs / HOUR_MS];
   };
 

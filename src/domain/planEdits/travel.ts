@@ -1,20 +1,13 @@
-import { getDoseTime, listDosesAround } from './doseGaps';
 import { type EditContext, getDayStart, listNearDoses } from './editContext';
+import { listUnmatchedDoses, omitOverlappingDoses, restoreOmittedDoses } from './omittedDoses';
 import { isStoppedIndefinitely } from './stops';
 import { editSeries } from './versions';
 import { sortBy } from '../collections';
 import { addDays, DAY_MS, toInstant, toTime } from '../dates';
-import { type Dose, isDoseOpen } from '../doses';
 import type { Instant, LocalDate, Plan, ScheduleSlot } from '../records';
 import { selectMedicationPlan } from '../regimens';
-import { groupVersionsBySeries, listScheduledDoses } from '../schedule';
+import { groupVersionsBySeries, isSingleDoseStop, listScheduledDoses } from '../schedule';
 import { getLocalDate, getTimeOfDay } from '../timezones';
-
-export type NextDose = {
-  dose: Dose;
-  /** From the last taken dose. Null when none was taken lately. */
-  gapMs: number | null;
-};
 
 const WEEKS_PER_YEAR = 53;
 
@@ -55,7 +48,7 @@ const moveFutureStops = (oldPlan: Plan, plan: Plan, timezone: string, now: numbe
     const ownPlan = { ...selectMedicationPlan(plan, stop.medicationId), stops: [] };
 
     const moveBoundary = (instant: Instant): Instant => {
-      if (toTime(instant) <= now) {
+      if (toTime(instant) <= now || isSingleDoseStop(stop)) {
         return instant;
       }
       const date = getLocalDate(toTime(instant), oldTimezone);
@@ -70,11 +63,12 @@ const moveFutureStops = (oldPlan: Plan, plan: Plan, timezone: string, now: numbe
   }),
 });
 
-const listUnmatchedDoses = (doses: Dose[], otherDoses: Dose[]): Dose[] =>
-  doses.filter(dose => otherDoses.every(other => other.key !== dose.key));
-
-/** Keeps every clock time and moves it to `timezone`: an ordinary edit of every series. */
-export const switchTimezone = (plan: Plan, timezone: string, context: EditContext): Plan => {
+/**
+ * Keeps every clock time and moves it to `timezone`: an ordinary edit of every series, after which
+ * a dose that would double the one before it is omitted.
+ */
+export const switchTimezone = (initialPlan: Plan, timezone: string, context: EditContext): Plan => {
+  const plan = restoreOmittedDoses(initialPlan, context.now);
   const applySwitch = (earliestDates: Map<string, LocalDate>): Plan => {
     const switchedPlan = [...groupVersionsBySeries(plan.slots).keys()].reduce(
       (editedPlan, seriesId) =>
@@ -91,23 +85,8 @@ export const switchTimezone = (plan: Plan, timezone: string, context: EditContex
     [...listUnmatchedDoses(oldDoses, newDoses), ...listUnmatchedDoses(newDoses, oldDoses)],
     dose => dose.localDate,
   );
-  return applySwitch(
-    new Map(crossingDoses.map(dose => [dose.seriesId, addDays(dose.localDate, 1)])),
+  const earliestDates = new Map(
+    crossingDoses.map(dose => [dose.seriesId, addDays(dose.localDate, 1)]),
   );
-};
-
-/** The next open dose of each medication, soonest first. An overdue dose is measured to now. */
-export const listNextDoses = (plan: Plan, context: EditContext): NextDose[] => {
-  const today = getLocalDate(context.now, context.timezone);
-  const nextDoses = plan.medications.flatMap(({ id }) => {
-    const doses = listDosesAround(plan, id, today, context);
-    const dose = doses.find(isDoseOpen);
-    const takenTimes = doses.filter(({ status }) => status === 'taken').map(getDoseTime);
-    if (!dose) {
-      return [];
-    }
-    const nextTime = Math.max(context.now, dose.scheduledTime);
-    return { dose, gapMs: takenTimes.length === 0 ? null : nextTime - Math.max(...takenTimes) };
-  });
-  return sortBy(nextDoses, ({ dose }) => dose.scheduledTime);
+  return omitOverlappingDoses(applySwitch(earliestDates), context);
 };

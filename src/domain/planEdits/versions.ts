@@ -1,4 +1,5 @@
 import { type EditContext, getLaterDate, hasFields, listNearDoses } from './editContext';
+import { listOmittedDoses } from './omittedDoses';
 import { sortBy } from '../collections';
 import { addDays } from '../dates';
 import { type Dose, isDoseOpen } from '../doses';
@@ -41,7 +42,7 @@ const listSeriesDoses = (
     dose => dose.seriesId === seriesId && dose.localDate >= from,
   );
 
-/** The first date, from today, on which no dose of the series is logged or missed. */
+/** The first date, from today, on which no dose of the series is logged, missed or omitted. */
 export const getFirstEditableDate = (
   plan: Plan,
   seriesId: string,
@@ -49,8 +50,11 @@ export const getFirstEditableDate = (
 ): LocalDate => {
   const versions = listVersions(plan, seriesId);
   const today = getLocalDate(context.now, versions[versions.length - 1].timezone);
-  return listSeriesDoses(plan, seriesId, today, context)
-    .filter(dose => !isDoseOpen(dose))
+  const closedDoses = listSeriesDoses(plan, seriesId, today, context).filter(
+    dose => !isDoseOpen(dose),
+  );
+  const omittedDoses = listOmittedDoses(plan, context).filter(dose => dose.seriesId === seriesId);
+  return [...closedDoses, ...omittedDoses]
     .map(dose => addDays(dose.localDate, 1))
     .reduce(getLaterDate, getLaterDate(today, versions[0].startDate));
 };

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listNextDoses, type NextDose, switchTimezone } from '../../domain/planEdits/travel';
-import { formatGap, formatZoneName } from '../../features/medications/formatSchedule';
+import { listNextDoses, type NextDoses } from '../../domain/planEdits/nextDoses';
+import { switchTimezone } from '../../domain/planEdits/travel';
+import { formatNextDoses } from '../../features/medications/formatNextDoses';
+import { formatZoneName } from '../../features/medications/formatSchedule';
 import { switchToPhoneTimezone } from '../../features/medications/planActions';
 import type { PlanRecords } from '../../features/medications/planQueries';
 import { useGapConfirmation } from '../../features/medications/useGapConfirmation';
 import { useDatabaseAction } from '../../shared/database/databaseHooks';
-import { formatDateTime } from '../../shared/localization/formatDates';
-import { joinDetails } from '../../shared/localization/formatValues';
 import { useNow } from '../../shared/services/useNow';
 import { SPACING } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
@@ -17,25 +17,24 @@ import { Card } from '../../shared/ui/Card';
 import { Notice } from '../../shared/ui/Notice';
 import { useToast } from '../../shared/ui/ToastProvider';
 
-type ChoiceProps = { title: string; label: string; nextDoses: NextDose[]; onPress: () => void };
+type ChoiceProps = { title: string; label: string; nextDoses: NextDoses[]; onPress: () => void };
 
 const Choice = ({ title, label, nextDoses, onPress }: ChoiceProps) => {
-  const { t } = useTranslation('medications');
-  const { timezone, today } = useNow();
+  const clock = useNow();
   return (
     <Card style={styles.choice}>
       <AppText variant="strong" role="heading">
         {title}
       </AppText>
-      {nextDoses.map(({ dose, gapMs }) => (
-        <View key={dose.key}>
-          <AppText variant="control">{dose.medication.name}</AppText>
-          <AppText variant="caption">
-            {joinDetails([
-              t('travel.nextDose', { time: formatDateTime(dose.scheduledTime, timezone, today) }),
-              gapMs !== null && t('travel.gap', { gap: formatGap(gapMs) }),
-            ])}
-          </AppText>
+      {formatNextDoses(nextDoses, clock).map(({ names, doses, omissions }) => (
+        <View key={names}>
+          <AppText variant="control">{names}</AppText>
+          <AppText variant="caption">{doses}</AppText>
+          {omissions ? (
+            <AppText variant="label" color="warning">
+              {omissions}
+            </AppText>
+          ) : null}
         </View>
       ))}
       <Button variant="tint" label={label} onPress={onPress} />
@@ -82,6 +81,7 @@ export const TravelChoices = ({ records, homeTimezone, onKeep }: TravelChoicesPr
         nextDoses={listNextDoses(records.plan, context)}
         onPress={onKeep}
       />
+      <AppText variant="caption">{t('travel.advice')}</AppText>
     </Notice>
   );
 };
