@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { ServerAccount } from '../dev/scripts/serverClient';
 import { HOUR_MS, MINUTE_MS } from '../src/domain/dates';
-import { buildMedication, buildSlot } from '../test/builders';
+import { buildDoseLog, buildMedication, buildPlan, buildSlot } from '../test/builders';
 import { expect, test } from './support/fixtures';
 import {
   advanceTime,
@@ -113,6 +113,34 @@ test('a missed dose is corrected with its real time', async ({ account, openPhon
   await expectText(page, 'Taken at 08:40');
 });
 
+test('a missed dose is marked as taken just now', async ({ account, openPhone }) => {
+  await addMedications(account, '08:00');
+  const page = await openPhone({ account });
+  await openDose(page);
+
+  await page.getByRole('radio', { name: 'Taken' }).click();
+  await pressButton(page, 'I took it just now');
+  await pressButton(page, 'Save');
+
+  await expectText(page, /Taken at 20:0\d/);
+});
+
+test('a dose that was just marked elsewhere offers the feeling prompt', async ({
+  account,
+  openPhone,
+}) => {
+  const { medications, slots } = buildPlan({ timeOfDay: '19:30', startDate: '2027-01-10' });
+  await account.pushRecords({
+    medications,
+    schedule_slots: slots,
+    dose_logs: [buildDoseLog(slots[0], '2027-01-10')],
+  });
+
+  const page = await openPhone({ account });
+
+  await expect(page.getByRole('button', { name: /^How do you feel/ })).toBeVisible();
+});
+
 test('a deleted entry is restored by Undo', async ({ account, openPhone }) => {
   await addMedications(account, '20:00');
   const page = await openPhone({ account });
@@ -164,7 +192,7 @@ for (const [secondAnswer, expectedText] of [
   });
 }
 
-test('an as-needed dose shows as last given', async ({ account, openPhone }) => {
+test('an as-needed dose shows as last taken', async ({ account, openPhone }) => {
   await account.pushRecords({ medications: [buildMedication({ category: 'as_needed' })] });
   const page = await openPhone({ account });
   await pressButton(page, /^Log another dose/);
@@ -174,6 +202,7 @@ test('an as-needed dose shows as last given', async ({ account, openPhone }) => 
   await expectText(page, 'Dose saved');
   await pressButton(page, /^Log another dose/);
 
+  await expectText(page, /^Last taken/);
   await expectText(page, /Today, 20:0\d · 0\.5 mg/);
 });
 

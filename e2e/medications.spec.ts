@@ -165,3 +165,60 @@ test('asks for a refill until the supply is counted again', async ({ account, op
   await openTab(page, 'Today');
   await expect(getVisibleText(page, 'Time to refill')).toHaveCount(0);
 });
+
+test('says which dose a switch far to the east leaves out', async ({ account, openPhone }) => {
+  await account.pushRecords(buildRecords());
+  const page = await openPhone({ account, now: parseLocalTime('2027-01-11 04:00') });
+  await expectText(page, /taken/);
+  await setTimezone(page, 'Pacific/Auckland');
+  await expectText(page, 'Left out: Today, 20:00');
+
+  await pressButton(page, 'Switch to Auckland time');
+
+  await expectText(page, 'Reminders now follow Auckland time');
+  await expect(page.getByRole('button', { name: /^Taken: / })).toHaveCount(1);
+});
+
+test('shows the zone question on a Today that was scrolled down', async ({
+  account,
+  openPhone,
+}) => {
+  await account.pushRecords(buildRecords());
+  const page = await openPhone({ account });
+  await page.setViewportSize({ width: 390, height: 480 });
+  await expectText(page, /taken/);
+  await page.getByRole('button', { name: 'Log an event' }).scrollIntoViewIfNeeded();
+
+  await setTimezone(page, 'Asia/Tokyo');
+
+  await expect(getVisibleText(page, TRAVEL_TITLE)).toBeInViewport();
+});
+
+test.describe('an emergency medication that expires in 10 days', () => {
+  test.beforeEach(({ account }) =>
+    account.pushRecords({
+      medications: [
+        buildMedication({ name: 'Midazolam', category: 'emergency', expiryDate: '2027-01-20' }),
+      ],
+    }),
+  );
+
+  test('shows its expiry date in the list', async ({ account, openPhone }) => {
+    const page = await openPhone({ account });
+
+    await openTab(page, 'Medications');
+
+    await expect(page.getByRole('button', { name: /^Midazolam.*Expires 20 Jan/ })).toBeVisible();
+  });
+
+  test('is on Today until a later date is entered', async ({ account, openPhone }) => {
+    const page = await openPhone({ account });
+
+    await pressButton(page, /^Time to replace Midazolam/);
+    await pickValue(page, 'Expiry date', '2028-01-20');
+    await pressButton(page, 'Save');
+
+    await expectText(page, 'Midazolam saved');
+    await expect(getVisibleText(page, 'Time to replace')).toHaveCount(0);
+  });
+});

@@ -35,3 +35,6 @@ export const canAnswerDose = (dose: Dose, answer: DoseAnswer, now: number): bool
 /** More than one means that two phones each marked the dose, which may be a double dose. */
 export const listTakenLogs = (dose: Dose): DoseLog[] =>
   dose.logs.filter(log => log.status === 'taken');
+
+export const hasFeeling = ({ feeling, sideEffects }: DoseLog): boolean =>
+  feeling !== null || sideEffects.length > 0;

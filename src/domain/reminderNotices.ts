@@ -1,8 +1,7 @@
 import { sortBy } from './collections';
 import { addDays } from './dates';
-import type { LocalDate, Medication, ScheduleSlot } from './records';
+import type { LocalDate, Medication } from './records';
 import { MAX_MEDICATION_NOTICE_COUNT, REMINDER_ID_PREFIX } from './reminderPlan';
-import { findVersionInForce, isDoseDate, type ScheduledDose } from './schedule';
 import { EXPIRY_NOTICE_DAYS, REFILL_NOTICE_DAYS, type Supply } from './supply';
 import { getLocalDate, resolveWallClock } from './timezones';
 
@@ -83,21 +82,4 @@ export const planMedicationNotices = ({
   );
   const pastCount = notices.filter(notice => notice.at <= now).length;
   return notices.slice(0, pastCount + MAX_MEDICATION_NOTICE_COUNT);
-};
-
-/** The amount of the series' previous dose when it differs from this one's, and otherwise null. */
-export const findReplacedAmount = (slots: ScheduleSlot[], dose: ScheduledDose): number | null => {
-  const versions = sortBy(
-    slots.filter(slot => slot.seriesId === dose.seriesId),
-    slot => slot.startDate,
-  );
-  for (let date = addDays(dose.localDate, -1); ; date = addDays(date, -1)) {
-    const version = findVersionInForce(versions, date);
-    if (!version) {
-      return null;
-    }
-    if (isDoseDate(version, date)) {
-      return version.doseAmount === dose.amount ? null : version.doseAmount;
-    }
-  }
 };

@@ -1,6 +1,11 @@
 import { toInstant } from './dates';
 import type { DoseLog, Plan } from './records';
-import { listTodayDoses, splitDoseSections } from './todayDoses';
+import {
+  countTodayDoses,
+  isAwaitingFeeling,
+  listTodayDoses,
+  splitDoseSections,
+} from './todayDoses';
 import { buildDoseLog, buildPlan, parseLocalTime, TIMEZONE } from '../../test/builders';
 
 const listDosesAt = (time: string, plan: Plan, logs: DoseLog[] = []) =>
@@ -30,6 +35,13 @@ describe('listTodayDoses', () => {
     expect(listStates(time, plan, [buildLog(takenTime)])).toEqual(expected);
   });
 
+  test.each([
+    ['2027-01-11 07:50', ['2027-01-10 missed', '2027-01-11 due']],
+    ['2027-01-11 12:00', ['2027-01-11 due']],
+  ])('with a forgotten 20:00 dose, lists at %s %j', (time, expected) => {
+    expect(listStates(time, buildPlan({ timeOfDay: '20:00' }))).toEqual(expected);
+  });
+
   test('lists the doses of another zone by the date on the phone', () => {
     const newYorkPlan = buildPlan({ timeOfDay: '20:00', timezone: 'America/New_York' });
 
@@ -42,7 +54,7 @@ describe('splitDoseSections', () => {
   const log = buildDoseLog(plan.slots[0], '2027-01-10');
   const day = { today: '2027-01-10', timezone: TIMEZONE };
 
-  test('folds a taken dose by its part of the day', () => {
+  test('groups a taken dose by its part of the day', () => {
     const doses = listDosesAt('2027-01-10 12:00', plan, [log]);
 
     expect(splitDoseSections(doses, new Set(), day).finished).toEqual([
@@ -64,4 +76,26 @@ describe('splitDoseSections', () => {
 
     expect(splitDoseSections(doses, new Set(), day).flagged).toEqual(doses);
   });
+});
+
+test('does not count last night’s dose among today’s', () => {
+  const doses = listDosesAt('2027-01-11 07:50', buildPlan({ timeOfDay: '20:00' }));
+
+  expect(countTodayDoses(doses, { today: '2027-01-11', timezone: TIMEZONE })).toEqual({
+    takenCount: 0,
+    total: 1,
+  });
+});
+
+test.each([
+  ['08:59', {}, true],
+  ['09:00', {}, false],
+  ['08:30', { feeling: 4 }, false],
+  ['08:30', { status: 'skipped' }, false],
+] as const)('at %s, an 08:00 log with %j awaits a feeling: %s', (timeOfDay, fields, expected) => {
+  const plan = buildPlan({ timeOfDay: '08:00' });
+  const time = `2027-01-10 ${timeOfDay}`;
+  const [dose] = listDosesAt(time, plan, [buildDoseLog(plan.slots[0], '2027-01-10', fields)]);
+
+  expect(isAwaitingFeeling(dose, parseLocalTime(time))).toBe(expected);
 });

@@ -1,18 +1,25 @@
 import { groupBy } from './collections';
-import { addDays, toTime } from './dates';
-import { listTakenLogs } from './doseAnswers';
+import { addDays, HOUR_MS, toTime } from './dates';
+import { hasFeeling, listTakenLogs } from './doseAnswers';
 import { type Dose, isDoseOpen, listDoses } from './doses';
 import type { DateRange, DoseLog, LocalDate, Plan } from './records';
 import { getLocalDate, getTimeOfDay, resolveWallClock } from './timezones';
 
+/** Keeps a forgotten 20:00 dose on Today until noon, so that it can be corrected there. */
+const MISSED_DOSE_DISPLAY_MS = 16 * HOUR_MS;
+const FEELING_PROMPT_MS = HOUR_MS;
+
 export type PartOfDay = 'yesterday' | 'morning' | 'afternoon' | 'evening';
+
+/** The phone's date and zone. */
+export type DayContext = { today: LocalDate; timezone: string };
 
 export type DoseGroup = { partOfDay: PartOfDay; doses: Dose[] };
 
 export type DoseSections = {
   /** Shown with their buttons. */
   active: Dose[];
-  /** Missed without an answer, or marked taken twice. They are never folded. */
+  /** Missed without an answer, or marked taken twice. They are never collapsed. */
   flagged: Dose[];
   finished: DoseGroup[];
 };
@@ -24,8 +31,8 @@ export const getTodayRange = (today: LocalDate): DateRange => ({
 });
 
 /**
- * The doses due on the phone's date, and those that were still open at midnight. One of those that
- * is answered leaves at the time when it would have become missed.
+ * The doses due on the phone's date, those that were still open at midnight, and last evening's
+ * unanswered ones. An earlier dose that is answered leaves when it would have become missed.
  */
 export const listTodayDoses = (
   { plan, logs }: { plan: Plan; logs: DoseLog[] },
@@ -36,10 +43,10 @@ export const listTodayDoses = (
   const startTime = resolveWallClock(today, '00:00', timezone);
   const endTime = resolveWallClock(addDays(today, 1), '00:00', timezone);
 
-  const isCarriedOver = ({ decidingLog, missedTime }: Dose): boolean =>
+  const isCarriedOver = ({ decidingLog, scheduledTime, missedTime }: Dose): boolean =>
     decidingLog
       ? toTime(decidingLog.actedAt) >= startTime && now < missedTime
-      : missedTime > startTime;
+      : missedTime > startTime || now < scheduledTime + MISSED_DOSE_DISPLAY_MS;
 
   return listDoses(plan, logs, getTodayRange(today), now).filter(dose =>
     dose.scheduledTime < startTime ? isCarriedOver(dose) : dose.scheduledTime < endTime,
@@ -57,6 +64,24 @@ const getPartOfDay = (time: number, today: LocalDate, timezone: string): PartOfD
   return timeOfDay < '17:00' ? 'afternoon' : 'evening';
 };
 
+/** Counts the doses of the phone's date only, and none that is carried over. */
+export const countTodayDoses = (
+  doses: Dose[],
+  { today, timezone }: DayContext,
+): { takenCount: number; total: number } => {
+  const ownDoses = doses.filter(dose => getLocalDate(dose.scheduledTime, timezone) === today);
+  return {
+    takenCount: ownDoses.filter(dose => dose.status === 'taken').length,
+    total: ownDoses.length,
+  };
+};
+
+/** True for an hour after a dose is taken, wherever it was marked, until a feeling is logged. */
+export const isAwaitingFeeling = ({ decidingLog }: Dose, now: number): boolean =>
+  decidingLog?.status === 'taken' &&
+  !hasFeeling(decidingLog) &&
+  now < toTime(decidingLog.actedAt) + FEELING_PROMPT_MS;
+
 const isFlagged = (dose: Dose): boolean =>
   dose.decidingLog === null || listTakenLogs(dose).length > 1;
 
@@ -64,7 +89,7 @@ const isFlagged = (dose: Dose): boolean =>
 export const splitDoseSections = (
   doses: Dose[],
   pinnedKeys: ReadonlySet<string>,
-  { today, timezone }: { today: LocalDate; timezone: string },
+  { today, timezone }: DayContext,
 ): DoseSections => {
   const isActive = (dose: Dose): boolean => isDoseOpen(dose) || pinnedKeys.has(dose.key);
   const closedDoses = doses.filter(dose => !isActive(dose));

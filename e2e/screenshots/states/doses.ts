@@ -47,6 +47,16 @@ export const STATES: ScreenState[] = [
   { name: 'today-doses-long', sample: 'long', open: takeDose },
   { name: 'today-doses-missed', sample: 'typical', open: missDose },
   {
+    name: 'today-doses-last-night',
+    sample: 'typical',
+    open: async page => {
+      await openTab(page, 'Profile');
+      await advanceTime(page, 12 * HOUR_MS);
+      await openTab(page, 'Today');
+      await expectText(page, '750 mg · Yesterday, 20:00');
+    },
+  },
+  {
     name: 'today-reminders-denied',
     sample: 'empty',
     open: async page => {
@@ -77,6 +87,16 @@ export const STATES: ScreenState[] = [
     open: async page => {
       await missDose(page);
       await openEveningDose(page);
+    },
+  },
+  {
+    name: 'dose-missed-correction',
+    sample: 'typical',
+    open: async page => {
+      await missDose(page);
+      await openEveningDose(page);
+      await page.getByRole('radio', { name: 'Taken' }).click();
+      await expectText(page, 'I took it just now');
     },
   },
   { name: 'dose-emergency', sample: 'typical', open: openEmergencyForm },

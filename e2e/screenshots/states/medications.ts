@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { DAY_MS } from '../../../src/domain/dates';
+import { DAY_MS, HOUR_MS } from '../../../src/domain/dates';
 import {
   advanceTime,
   expectText,
@@ -8,6 +8,7 @@ import {
   openTab,
   pickValue,
   pressButton,
+  setOnline,
   setTimezone,
 } from '../../support/phone';
 import type { ScreenState } from '../ScreenState';
@@ -35,10 +36,57 @@ const openSteps = async (page: Page, name?: RegExp) => {
   await expectText(page, 'Add a step');
 };
 
+const setExpiryDate = async (page: Page, date: string) => {
+  await openForm(page, /^Midazolam/);
+  await pressButton(page, /^Supply and expiry/);
+  await pickValue(page, 'Expiry date', date);
+  await pressButton(page, 'Save');
+  await expectText(page, 'Midazolam saved');
+};
+
+const failPlanReads = (page: Page) =>
+  page.evaluate(() => window.preview.sqlDriver.failStatements(/from "schedule_stops"/));
+
 export const STATES: ScreenState[] = [
   { name: 'medications-empty', sample: 'empty', open: openList },
   { name: 'medications', sample: 'typical', open: openList },
   { name: 'medications-long', sample: 'long', open: openList },
+  {
+    name: 'medications-expired',
+    sample: 'typical',
+    open: page => setExpiryDate(page, '2027-01-04'),
+  },
+  {
+    name: 'medications-offline',
+    sample: 'typical',
+    open: async page => {
+      await openList(page);
+      await setOnline(page, false);
+      await expectText(page, 'Offline');
+    },
+  },
+  {
+    name: 'medications-load-error',
+    sample: 'typical',
+    open: async page => {
+      await openList(page);
+      await failPlanReads(page);
+      await advanceTime(page, DAY_MS);
+      await expectText(page, 'This didn’t load');
+    },
+  },
+  { name: 'medication-edit-long', sample: 'long', open: page => openForm(page) },
+  {
+    name: 'medication-save-error',
+    sample: 'typical',
+    open: async page => {
+      await openForm(page);
+      await failPlanReads(page);
+      await fillField(page, 'Amount 1', '150');
+      await pressButton(page, 'Save');
+      await page.getByRole('alert').waitFor();
+    },
+  },
   {
     name: 'medications-archived',
     sample: 'typical',
@@ -73,7 +121,7 @@ export const STATES: ScreenState[] = [
     },
   },
   {
-    name: 'medication-edit-unfolded',
+    name: 'medication-edit-expanded',
     sample: 'typical',
     open: async page => {
       await openForm(page, /^Levetiracetam/);
@@ -122,6 +170,25 @@ export const STATES: ScreenState[] = [
       await expectText(page, /^Time to refill/);
       await setTimezone(page, 'America/New_York');
       await expectText(page, 'Keep London time');
+    },
+  },
+  {
+    name: 'today-travel-omitted-dose',
+    sample: 'typical',
+    open: async page => {
+      await expectText(page, /^Time to refill/);
+      await advanceTime(page, 10 * HOUR_MS);
+      await setTimezone(page, 'Pacific/Auckland');
+      await expectText(page, 'Left out');
+    },
+  },
+  {
+    name: 'today-expiry',
+    sample: 'typical',
+    open: async page => {
+      await setExpiryDate(page, '2027-01-20');
+      await openTab(page, 'Today');
+      await expectText(page, 'Time to replace Midazolam');
     },
   },
   {

@@ -2,14 +2,13 @@ import i18next from 'i18next';
 
 import { HOUR_MS, MINUTE_MS, toTime } from '../../domain/dates';
 import type { Dose } from '../../domain/doses';
-import type { DoseLog, LocalDate } from '../../domain/records';
+import type { DoseLog } from '../../domain/records';
 import { getLocalDate } from '../../domain/timezones';
+import type { DayContext } from '../../domain/todayDoses';
 import { formatDateTime, formatTime } from '../../shared/localization/formatDates';
 import { formatAmount, formatDuration, joinDetails } from '../../shared/localization/formatValues';
 
-/** Times on `today` are written without their date. */
-export type DayContext = { today: LocalDate; timezone: string };
-
+/** A time on `today` is written without its date. */
 export const formatDayTime = (time: number, { today, timezone }: DayContext): string =>
   getLocalDate(time, timezone) === today
     ? formatTime(time, timezone)

@@ -3,11 +3,12 @@ import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { type Dose, isDoseOpen } from '../../domain/doses';
+import { isAwaitingFeeling } from '../../domain/todayDoses';
 
 const NO_KEYS: ReadonlySet<string> = new Set();
 
-/** The keys of the doses that have been open since the user last came to the screen. */
-export const usePinnedDoseKeys = (doses: Dose[]): ReadonlySet<string> => {
+/** The keys of the doses that have been open, or awaiting a feeling, since the user last came to the screen. */
+export const usePinnedDoseKeys = (doses: Dose[], now: number): ReadonlySet<string> => {
   const [pinnedKeys, setPinnedKeys] = useState(NO_KEYS);
 
   useFocusEffect(
@@ -23,9 +24,11 @@ export const usePinnedDoseKeys = (doses: Dose[]): ReadonlySet<string> => {
     }, []),
   );
 
-  const openKeys = doses.filter(isDoseOpen).map(dose => dose.key);
-  if (openKeys.some(key => !pinnedKeys.has(key))) {
-    setPinnedKeys(new Set([...pinnedKeys, ...openKeys]));
+  const activeKeys = doses
+    .filter(dose => isDoseOpen(dose) || isAwaitingFeeling(dose, now))
+    .map(dose => dose.key);
+  if (activeKeys.some(key => !pinnedKeys.has(key))) {
+    setPinnedKeys(new Set([...pinnedKeys, ...activeKeys]));
   }
   return pinnedKeys;
 };

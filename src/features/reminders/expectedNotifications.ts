@@ -80,7 +80,7 @@ export const readExpectedNotifications = async (
     },
   });
 
-  const textOptions = { slots: plan.slots, timezone, showsNames };
+  const textOptions = { plan, timezone, showsNames };
   const notifications = [
     ...reminders.map(item => createNotification(item, getReminderText(item, textOptions))),
     ...notices.map(item => createNotification(item, getMedicationNoticeText(item, showsNames))),

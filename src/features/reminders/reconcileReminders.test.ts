@@ -237,6 +237,14 @@ describe('the content', () => {
     expect(getScheduled()[0].content.body).toContain('The amount changes today');
   });
 
+  test('announces a dose at an added time', async () => {
+    const { getScheduled } = await createReminderDevice(
+      buildPlan({ timeOfDay: '20:00' }, { timeOfDay: '08:00', startDate: DATE }),
+    );
+
+    expect(getScheduled()[0].content.body).toContain('This dose is new today');
+  });
+
   test('names the medication and the change when the setting allows it', async () => {
     const device = await createReminderDevice(steppedPlan);
 

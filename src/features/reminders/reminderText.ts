@@ -1,8 +1,9 @@
 import i18next from 'i18next';
 
+import { findReplacedAmount, isAddedDose } from '../../domain/doseAnnouncements';
 import type { Dose } from '../../domain/doses';
-import type { ScheduleSlot } from '../../domain/records';
-import { findReplacedAmount, type MedicationNotice } from '../../domain/reminderNotices';
+import type { Plan } from '../../domain/records';
+import type { MedicationNotice } from '../../domain/reminderNotices';
 import type { Reminder } from '../../domain/reminderPlan';
 import { formatDate, formatTime } from '../../shared/localization/formatDates';
 import { formatAmount, formatList } from '../../shared/localization/formatValues';
@@ -10,15 +11,18 @@ import type { NotificationContent } from '../../shared/services/Notifier';
 
 export type NotificationText = Pick<NotificationContent, 'title' | 'body'>;
 
-type TextOptions = { slots: ScheduleSlot[]; timezone: string; showsNames: boolean };
+type TextOptions = { plan: Plan; timezone: string; showsNames: boolean };
 
-const describeNamedDose = (dose: Dose, slots: ScheduleSlot[]): string => {
+const describeNamedDose = (dose: Dose, plan: Plan): string => {
   const { medication } = dose;
-  const replacedAmount = findReplacedAmount(slots, dose);
+  const replacedAmount = findReplacedAmount(plan.slots, dose);
   const description = i18next.t('reminders:notification.namedDose', {
     name: medication.name,
     amount: formatAmount(dose.amount, medication),
   });
+  if (isAddedDose(plan, dose)) {
+    return i18next.t('reminders:notification.namedAddition', { dose: description });
+  }
   return replacedAmount === null
     ? description
     : i18next.t('reminders:notification.namedChange', {
@@ -27,16 +31,21 @@ const describeNamedDose = (dose: Dose, slots: ScheduleSlot[]): string => {
       });
 };
 
-const describeUnnamedDoses = (doses: Dose[], slots: ScheduleSlot[]): string => {
-  const hasChange = doses.some(dose => findReplacedAmount(slots, dose) !== null);
-  const key = hasChange ? 'unnamedChange' : 'unnamedDoses';
-  return i18next.t(`reminders:notification.${key}`, { count: doses.length });
+const describeUnnamedDoses = (doses: Dose[], plan: Plan): string => {
+  const count = doses.length;
+  if (doses.some(dose => isAddedDose(plan, dose))) {
+    return i18next.t('reminders:notification.unnamedAddition', { count });
+  }
+  const hasChange = doses.some(dose => findReplacedAmount(plan.slots, dose) !== null);
+  return i18next.t(`reminders:notification.${hasChange ? 'unnamedChange' : 'unnamedDoses'}`, {
+    count,
+  });
 };
 
 /** The title holds the scheduled time, because a notification can arrive late. */
 export const getReminderText = (
   { kind, doses }: Reminder,
-  { slots, timezone, showsNames }: TextOptions,
+  { plan, timezone, showsNames }: TextOptions,
 ): NotificationText => {
   if (kind === 'open_app') {
     return i18next.t('reminders:notification.open_app', { returnObjects: true });
@@ -48,8 +57,8 @@ export const getReminderText = (
       time: formatList([...times]),
     }),
     body: showsNames
-      ? doses.map(dose => describeNamedDose(dose, slots)).join('\n')
-      : describeUnnamedDoses(doses, slots),
+      ? doses.map(dose => describeNamedDose(dose, plan)).join('\n')
+      : describeUnnamedDoses(doses, plan),
   };
 };
 

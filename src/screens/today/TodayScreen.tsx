@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ComponentRef, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useNow } from '../../shared/services/useNow';
 import { SPACING } from '../../shared/theme/metrics';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { LightStatusBar } from '../../shared/ui/LightStatusBar';
@@ -20,11 +22,19 @@ export const TodayScreen = () => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
+  const { today, timezone } = useNow();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useScrollToTop(scrollRef);
+  // The notices of a new date or zone appear at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [today, timezone]);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       {!isScrolled && <LightStatusBar />}
       <ScrollView
+        ref={scrollRef}
         contentContainerStyle={styles.content}
         scrollEventThrottle={64}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.md)}

@@ -2,7 +2,7 @@ import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { DoseAnswer } from '../../domain/doseAnswers';
+import { type DoseAnswer, hasFeeling } from '../../domain/doseAnswers';
 import { type Dose, isDoseOpen } from '../../domain/doses';
 import type { DoseLog } from '../../domain/records';
 import { applyLogChange } from '../../features/doses/doseLogActions';
@@ -103,8 +103,7 @@ export const DoseButtons = ({
   }
 
   const describeAnswer = ownLog ? describeLog : describeLogAndDevice;
-  const hasFeeling = Boolean(decidingLog?.feeling || decidingLog?.sideEffects.length);
-  const feelingLabel = t(hasFeeling ? 'feeling.edit' : 'feeling.title');
+  const feelingLabel = t(decidingLog && hasFeeling(decidingLog) ? 'feeling.edit' : 'feeling.title');
   return (
     <WrapRow style={[styles.row, guardStyle]}>
       <AppText variant="caption" style={[styles.log, { flexBasis: MIN_LOG_WIDTH * fontScale }]}>

@@ -5,23 +5,33 @@ import { FeelingFields } from './FeelingFields';
 import { readAmount } from '../../domain/amounts';
 import type { Medication } from '../../domain/records';
 import type { DoseFormValues } from '../../features/doses/doseForm';
+import { formatZoneName, getUnitLabel } from '../../features/medications/formatSchedule';
 import { formatAmount } from '../../shared/localization/formatValues';
 import { useNow } from '../../shared/services/useNow';
 import { Card } from '../../shared/ui/Card';
+import { Chip } from '../../shared/ui/Chip';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeFields';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
+import { WrapRow } from '../../shared/ui/WrapRow';
 
 type DoseFormFieldsProps = {
   control: Control<DoseFormValues>;
   medication: Medication;
   /** The zone of the dose's log. */
   timezone: string;
+  /** Adds a button that sets the time to now. */
+  hasNowButton?: boolean;
 };
 
 /** The time, and for a taken dose also its amount and how it felt. */
-export const DoseFormFields = ({ control, medication, timezone }: DoseFormFieldsProps) => {
+export const DoseFormFields = ({
+  control,
+  medication,
+  timezone,
+  hasNowButton = false,
+}: DoseFormFieldsProps) => {
   const { t } = useTranslation('doses');
-  const phoneTimezone = useNow().timezone;
+  const { now, timezone: phoneTimezone } = useNow();
   const [status, amountText] = useWatch({ control, name: ['status', 'amount'] });
   const actedTime = useController({ control, name: 'actedTime' });
   const feeling = useController({ control, name: 'feeling' }).field;
@@ -36,17 +46,31 @@ export const DoseFormFields = ({ control, medication, timezone }: DoseFormFields
           label={t(`form.time.${status}`)}
           value={actedTime.field.value}
           timezone={timezone}
-          hint={timezone === phoneTimezone ? undefined : t('form.otherZone', { timezone })}
+          hint={
+            timezone === phoneTimezone
+              ? undefined
+              : t('form.otherZone', { zone: formatZoneName(timezone) })
+          }
           error={actedTime.fieldState.error?.message}
           onChange={actedTime.field.onChange}
         />
+        {status === 'taken' && hasNowButton && (
+          <WrapRow>
+            <Chip
+              role="button"
+              icon="clock"
+              label={t('form.takenNow')}
+              onPress={() => actedTime.field.onChange(now)}
+            />
+          </WrapRow>
+        )}
         {status === 'taken' && (
           <FormTextField
             control={control}
             name="amount"
             label={t('form.amount')}
             inputMode="decimal"
-            suffix={medication.unit ?? t('form.defaultUnit')}
+            suffix={getUnitLabel(medication.unit)}
             hint={isLiquid && amount !== null ? formatAmount(amount, medication) : undefined}
           />
         )}

@@ -19,7 +19,8 @@ type DoseListProps = { doses: Dose[]; medications: Medication[]; clock: ClockRea
 export const DoseList = ({ doses, medications, clock }: DoseListProps) => {
   const { t } = useTranslation('doses');
   const navigation = useNavigation();
-  const { active, flagged, finished } = splitDoseSections(doses, usePinnedDoseKeys(doses), clock);
+  const pinnedKeys = usePinnedDoseKeys(doses, clock.now);
+  const { active, flagged, finished } = splitDoseSections(doses, pinnedKeys, clock);
   const unscheduledMedications = medications.filter(({ category }) => category !== 'scheduled');
 
   const openDose = ({ seriesId, localDate }: Dose): void =>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DoseFormFields } from './DoseFormFields';
 import { DoseFormScreen } from './DoseFormScreen';
 import { DoseLogCard } from './DoseLogCard';
+import { DAY_MS } from '../../domain/dates';
 import type { Dose } from '../../domain/doses';
 import {
   createDoseSchema,
@@ -59,6 +60,7 @@ export const ScheduledDoseForm = ({ dose }: ScheduledDoseFormProps) => {
         control={form.control}
         medication={dose.medication}
         timezone={dose.timezone}
+        hasNowButton={dose.status === 'missed' && clock.getTime() - dose.scheduledTime < DAY_MS}
       />
     </DoseFormScreen>
   );

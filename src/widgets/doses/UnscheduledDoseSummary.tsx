@@ -13,24 +13,25 @@ import { ListRow } from '../../shared/ui/ListRow';
 
 type UnscheduledDoseSummaryProps = { records: UnscheduledDoseRecords };
 
-/** The medication, with the log that is being edited or else the time it was last given. */
+/** The medication, with the log that is being edited or else its last dose. */
 export const UnscheduledDoseSummary = ({ records }: UnscheduledDoseSummaryProps) => {
   const { t } = useTranslation(['doses', 'common']);
   const { now, today } = useNow();
   const { medication, log, lastTakenLog } = records;
   const shownLog = log ?? lastTakenLog;
 
-  const describeLastGiven = (): string => {
+  const describeLastDose = (): string => {
     if (!lastTakenLog) {
-      return t('unscheduled.neverGiven');
+      return t('unscheduled.noEarlierDose');
     }
+    const wording = medication.category === 'emergency' ? 'lastGiven' : 'lastTaken';
     const elapsedMs = now - toTime(lastTakenLog.actedAt);
     if (elapsedMs >= DAY_MS) {
-      return t('unscheduled.lastGiven');
+      return t(`unscheduled.${wording}.earlier`);
     }
     return elapsedMs < MINUTE_MS
-      ? t('unscheduled.lastGivenNow')
-      : t('unscheduled.lastGivenAgo', {
+      ? t(`unscheduled.${wording}.now`)
+      : t(`unscheduled.${wording}.ago`, {
           duration: formatDuration(Math.floor(elapsedMs / MINUTE_MS) * 60),
         });
   };
@@ -51,7 +52,7 @@ export const UnscheduledDoseSummary = ({ records }: UnscheduledDoseSummaryProps)
       />
       <ListRow
         icon={log ? 'check' : 'rotate-ccw-clock'}
-        title={log ? t('common:doseStatuses.taken') : describeLastGiven()}
+        title={log ? t('common:doseStatuses.taken') : describeLastDose()}
         subtitle={shownLog ? describeDetails(shownLog) : undefined}
       />
     </ListCard>

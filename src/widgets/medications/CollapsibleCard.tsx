@@ -6,25 +6,25 @@ import { Card } from '../../shared/ui/Card';
 import type { IconName } from '../../shared/ui/icons';
 import { ListRow } from '../../shared/ui/ListRow';
 
-type FoldedCardProps = {
+type CollapsibleCardProps = {
   icon: IconName;
   title: string;
-  /** Shown while the card is folded. */
+  /** Shown while the card is collapsed. */
   summary: string;
   isInitiallyExpanded?: boolean;
-  /** Unfolds the card, so that no error is hidden. */
+  /** Expands the card, so that no error is hidden. */
   hasError: boolean;
   children: ReactNode;
 };
 
-export const FoldedCard = ({
+export const CollapsibleCard = ({
   icon,
   title,
   summary,
   isInitiallyExpanded = false,
   hasError,
   children,
-}: FoldedCardProps) => {
+}: CollapsibleCardProps) => {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   if (hasError && !isExpanded) {
     setIsExpanded(true);

@@ -35,7 +35,7 @@ type MedicationEditorProps = {
   title: string;
   medicationId: string;
   records: MedicationRecords;
-  /** Puts the supply first and unfolds it. */
+  /** Puts the supply first and expands it. */
   showsSupply: boolean;
 };
 

@@ -106,10 +106,14 @@ export const MedicationList = ({ records }: { records: OverviewRecords }) => {
     <>
       {medications.length === 0 && (
         <Card>
-          <EmptyState icon="pill" title={t('list.emptyTitle')} message={t('list.empty')}>
+          <EmptyState
+            icon="pill"
+            title={t(archivedCount === 0 ? 'list.emptyTitle' : 'list.allArchivedTitle')}
+            message={t('list.empty')}
+          >
             <Button
               icon="plus"
-              label={t('list.addFirst')}
+              label={t(archivedCount === 0 ? 'list.addFirst' : 'list.add')}
               onPress={() => navigation.navigate('MedicationEdit')}
             />
           </EmptyState>

@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FoldedCard } from './FoldedCard';
+import { CollapsibleCard } from './CollapsibleCard';
 import { FormDateField } from './FormDateField';
 import { LinkFields } from './LinkFields';
 import { SupplyFields } from './SupplyFields';
@@ -21,7 +21,7 @@ export const DatesCard = () => {
   const { watch, formState } = useFormContext<MedicationValues>();
   const [startDate, endDate] = watch(['startDate', 'endDate']);
   return (
-    <FoldedCard
+    <CollapsibleCard
       icon="calendar-days"
       title={t('form.datesSection')}
       summary={t(endDate === null ? 'form.openDates' : 'form.closedDates', {
@@ -34,7 +34,7 @@ export const DatesCard = () => {
         <FormDateField name="startDate" label={t('form.startDate')} />
         <FormDateField name="endDate" label={t('form.endDate')} placeholder={t('form.noEndDate')} />
       </WrapRow>
-    </FoldedCard>
+    </CollapsibleCard>
   );
 };
 
@@ -48,7 +48,7 @@ export const SupplyCard = ({ isInitiallyExpanded }: { isInitiallyExpanded: boole
     expiryDate && formatExpiry(expiryDate, today),
   ]);
   return (
-    <FoldedCard
+    <CollapsibleCard
       icon="package"
       title={t('form.supplySection')}
       summary={summary || t('form.supplySummary')}
@@ -56,7 +56,7 @@ export const SupplyCard = ({ isInitiallyExpanded }: { isInitiallyExpanded: boole
       hasError={Boolean(formState.errors.supply ?? formState.errors.expiryDate)}
     >
       <SupplyFields />
-    </FoldedCard>
+    </CollapsibleCard>
   );
 };
 
@@ -64,7 +64,7 @@ export const LinkCard = () => {
   const { t } = useTranslation('medications');
   const { watch, formState } = useFormContext<MedicationValues>();
   return (
-    <FoldedCard
+    <CollapsibleCard
       icon="link"
       title={t('form.linkSection')}
       summary={t('form.linkSummary')}
@@ -72,6 +72,6 @@ export const LinkCard = () => {
       hasError={Boolean(formState.errors.articleUrl)}
     >
       <LinkFields />
-    </FoldedCard>
+    </CollapsibleCard>
   );
 };

@@ -19,11 +19,11 @@ import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { WrapRow } from '../../shared/ui/WrapRow';
 
-const QUICK_DAY_COUNTS = [7, 14, 28];
+const PRESET_DAY_COUNTS = [7, 14, 28];
 
 type StepFieldsProps = {
   medication: Medication;
-  /** The date from which the quick choices count, and the dose that is taken until the step. */
+  /** The date from which the presets count, and the dose that is taken until the step. */
   previous: { date: LocalDate; dosage: string };
   canChangeKind: boolean;
 };
@@ -34,7 +34,7 @@ export const StepFields = ({ medication, previous, canChangeKind }: StepFieldsPr
   const { control } = useFormContext<StepValues>();
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: date, fieldState } = useController({ control, name: 'date' });
-  const quickLabel = t('steps.after', {
+  const presetsLabel = t('steps.after', {
     dosage: previous.dosage,
     date: formatInlineDate(previous.date, today),
   });
@@ -50,9 +50,9 @@ export const StepFields = ({ medication, previous, canChangeKind }: StepFieldsPr
             onChange={kind.onChange}
           />
         )}
-        <Field label={quickLabel}>
-          <WrapRow role="radiogroup" aria-label={quickLabel}>
-            {QUICK_DAY_COUNTS.map(dayCount => (
+        <Field label={presetsLabel}>
+          <WrapRow role="radiogroup" aria-label={presetsLabel}>
+            {PRESET_DAY_COUNTS.map(dayCount => (
               <Chip
                 key={dayCount}
                 role="radio"

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getTodayRange, listTodayDoses } from '../../domain/todayDoses';
+import { countTodayDoses, getTodayRange, listTodayDoses } from '../../domain/todayDoses';
 import { useDoseRecords } from '../../features/doses/doseQueries';
 import { useTouchGuard } from '../../features/doses/useTouchGuard';
 import { useNow } from '../../shared/services/useNow';
@@ -43,7 +43,7 @@ export const TodayDoses = () => {
     query.isSuccess && !query.data.isRestoring
       ? listTodayDoses(query.data, clock.now, clock.timezone)
       : [];
-  const takenCount = doses.filter(dose => dose.status === 'taken').length;
+  const progress = countTodayDoses(doses, clock);
 
   return (
     <View
@@ -52,9 +52,7 @@ export const TodayDoses = () => {
     >
       <Section
         title={t('today.title')}
-        detail={
-          doses.length > 0 ? t('today.progress', { takenCount, total: doses.length }) : undefined
-        }
+        detail={progress.total > 0 ? t('today.progress', progress) : undefined}
       >
         <QueryView query={query}>
           {({ plan, isRestoring }) => {
