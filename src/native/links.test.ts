@@ -1,6 +1,16 @@
 import { Linking } from 'react-native';
 
 import { links } from './links';
+import NativeDeviceBridge from './specs/NativeDeviceBridge';
+
+jest.mock('./specs/NativeDeviceBridge', () => ({ getSceneLaunchUrl: jest.fn() }));
+
+test('gives the link that opened the iOS scene', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  jest.mocked(NativeDeviceBridge.getSceneLaunchUrl).mockResolvedValue('evenwave://sign-in');
+
+  expect(await links.getInitialUrl()).toBe('evenwave://sign-in');
+});
 
 test('gives the link that launched the app', async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue('evenwave://sign-in');

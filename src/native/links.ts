@@ -1,9 +1,11 @@
 import { Linking } from 'react-native';
 
+import NativeDeviceBridge from './specs/NativeDeviceBridge';
 import type { Links } from '../shared/services/Links';
 
 export const links: Links = {
-  getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
+  getInitialUrl: async () =>
+    (await Linking.getInitialURL()) ?? (await NativeDeviceBridge.getSceneLaunchUrl()) ?? null,
   onUrl: listener => {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();

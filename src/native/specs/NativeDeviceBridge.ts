@@ -7,6 +7,8 @@ export interface Spec extends TurboModule {
   writeSnapshot(contents: string): Promise<void>;
   clearSnapshot(): Promise<void>;
   getWatchStatus(): Promise<'unsupported' | 'not_paired' | 'app_not_installed' | 'ready'>;
+  /** The URL that opened the iOS scene, which `Linking` does not receive. Null on Android. */
+  getSceneLaunchUrl(): Promise<string | null>;
   readonly onQueueChange: CodegenTypes.EventEmitter<void>;
 }
 
