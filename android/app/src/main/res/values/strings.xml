@@ -1,5 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
+    <!-- Not in :common, where react-native-blob-util's string of this name would replace it. -->
+    <string name="app_name">Evenwave</string>
     <string name="widget_label">Today</string>
     <string name="widget_description">See your next dose, mark it taken and log a seizure.</string>
     <string name="widget_signed_out">Sign in to see your day</string>

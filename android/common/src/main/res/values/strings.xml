@@ -1,6 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
-    <string name="app_name">Evenwave</string>
     <string name="next_dose">Next dose</string>
     <string name="dose_due">Dose due</string>
     <string name="dose_caption_with_more">%1$s, then %2$d more</string>

@@ -1,5 +1,6 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
+    <string name="app_name">Evenwave</string>
     <string name="signed_out">Open Evenwave on your phone and sign in.</string>
     <string name="seizure_started">Seizure started</string>
     <string name="seizure_stopped">Seizure stopped</string>
