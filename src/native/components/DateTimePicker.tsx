@@ -1,6 +1,7 @@
 import moment from 'moment';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import ModalDateTimePicker from 'react-native-modal-datetime-picker';
 
 import { getRegionSettings } from '../../shared/localization/formatDates';
@@ -24,10 +25,22 @@ export const DateTimePicker = ({
   const { isDark } = useTheme();
   // A new Date would move the picker back to `value` on each render.
   const date = useMemo(() => moment.utc(value, FORMATS[mode]).toDate(), [value, mode]);
+  const [confirmedDate, setConfirmedDate] = useState<Date | null>(null);
+
+  const reportDate = (pickedDate: Date): void =>
+    onConfirm(moment.utc(pickedDate).format(FORMATS[mode]));
+
+  // iOS presents one modal at a time, and `onConfirm` may open a dialog, so it waits for this.
+  const reportConfirmedDate = (): void => {
+    if (confirmedDate) {
+      setConfirmedDate(null);
+      reportDate(confirmedDate);
+    }
+  };
 
   return (
     <ModalDateTimePicker
-      isVisible={isVisible}
+      isVisible={isVisible && confirmedDate === null}
       mode={mode}
       date={date}
       timeZoneName="UTC"
@@ -36,7 +49,8 @@ export const DateTimePicker = ({
       themeVariant={isDark ? 'dark' : 'light'}
       confirmTextIOS={t('actions.done')}
       cancelTextIOS={t('actions.cancel')}
-      onConfirm={pickedDate => onConfirm(moment.utc(pickedDate).format(FORMATS[mode]))}
+      modalPropsIOS={{ onDismiss: reportConfirmedDate }}
+      onConfirm={Platform.OS === 'ios' ? setConfirmedDate : reportDate}
       onCancel={onCancel}
     />
   );
