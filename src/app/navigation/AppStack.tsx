@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 
 import { Tabs } from './Tabs';
 import { useStackOptions } from './useStackOptions';
@@ -33,14 +34,25 @@ import { ReportPreviewScreen } from '../../screens/report/ReportPreviewScreen';
 import { ShareReportScreen } from '../../screens/report/ShareReportScreen';
 import { SyncStatusScreen } from '../../screens/sync/SyncStatusScreen';
 import type { AppParamList } from '../../shared/navigation/routes';
+import { SheetBackground } from '../../shared/ui/SheetBackground';
+import { TopToastLayout } from '../../shared/ui/ToastProvider';
 
 const Stack = createNativeStackNavigator<AppParamList>();
+
+type LayoutProps = { children: ReactNode };
+
+const renderStackLayout = ({ children }: LayoutProps) => (
+  <SheetBackground>{children}</SheetBackground>
+);
+const renderTimerLayout = ({ children }: LayoutProps) => (
+  <TopToastLayout>{children}</TopToastLayout>
+);
 
 export const AppStack = () => {
   const options = useStackOptions();
   useSignedInLinkNotice();
   return (
-    <Stack.Navigator screenOptions={options.pushed}>
+    <Stack.Navigator screenOptions={options.pushed} layout={renderStackLayout}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="ActionPlan" component={ActionPlanScreen} />
       <Stack.Screen name="MedicationEdit" component={MedicationEditScreen} />
@@ -69,7 +81,11 @@ export const AppStack = () => {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Group screenOptions={options.modal}>
         <Stack.Screen name="LogEvent" component={LogEventScreen} />
-        <Stack.Screen name="SeizureTimer" component={SeizureTimerScreen} />
+        <Stack.Screen
+          name="SeizureTimer"
+          component={SeizureTimerScreen}
+          layout={renderTimerLayout}
+        />
         <Stack.Screen name="CheckIn" component={CheckInScreen} />
         <Stack.Screen name="UnscheduledDose" component={UnscheduledDoseScreen} />
       </Stack.Group>

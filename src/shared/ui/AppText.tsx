@@ -1,5 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from './useFontScale';
 import type { ColorName } from '../theme/colors';
 import { type TextVariant, TYPOGRAPHY } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
@@ -23,7 +24,7 @@ export const AppText = ({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         variantStyles[variant],

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
 import { WrapRow } from './WrapRow';
 import { SPACING } from '../theme/metrics';
 
@@ -39,7 +40,7 @@ export const ListRow = ({
   isExpanded,
   isDestructive = false,
 }: ListRowProps) => {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const content = (
     <>
       {icon ? <Icon name={icon} color={isDestructive ? 'error' : 'textSecondary'} /> : leading}

@@ -4,13 +4,16 @@ import {
   BottomSheetScrollView,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useHiddenBackground } from './SheetBackground';
+import { useAnnouncement } from './useAnnouncement';
 import { RADIUS, SPACING, TRANSITION_MS } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 
@@ -44,20 +47,40 @@ type SheetProps = {
   children: ReactNode;
 };
 
+/** Closes on Android's back button, and when another screen opens, as the seizure timer can. */
+const useCloseOnLeave = (onClose: () => void): void => {
+  const navigation = useNavigation();
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => navigation.addListener('blur', () => closeSheet()), [navigation]);
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      return BackHandler.addEventListener('hardwareBackPress', () => {
+        closeSheet();
+        return true;
+      }).remove;
+    }
+  }, []);
+};
+
 const OpenSheet = ({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+  useHiddenBackground();
+  useAnnouncement(title);
+  useCloseOnLeave(onClose);
 
   useEffect(() => {
+    isMounted.current = true;
+    // The keyboard of a field on the screen would cover the sheet.
+    Keyboard.dismiss();
     sheetRef.current?.present();
-    if (Platform.OS === 'android') {
-      return BackHandler.addEventListener('hardwareBackPress', () => {
-        sheetRef.current?.dismiss();
-        return true;
-      }).remove;
-    }
+    return () => {
+      isMounted.current = false;
+    };
   }, []);
 
   return (
@@ -75,7 +98,8 @@ const OpenSheet = ({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) => 
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       topInset={insets.top + SPACING.md}
-      onDismiss={onClose}
+      // The library also calls this after an unmount, when `onClose` could close the next sheet.
+      onDismiss={() => isMounted.current && onClose()}
       style={[styles.sheet, { backgroundColor: colors.card }]}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -83,6 +107,7 @@ const OpenSheet = ({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) => 
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <View style={styles.header}>

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,11 +25,26 @@ const BOTTOM_OFFSET = 84;
 
 const [Provider, useToast] = createRequiredContext<(toast: Toast) => void>('toast');
 
+const [PlacementProvider, useSetIsAtTop] =
+  createRequiredContext<(isAtTop: boolean) => void>('toast placement');
+
 export { useToast };
 
-type ToastViewProps = { toast: Toast; onHide: (toast: null) => void };
+/** Wraps a screen whose lower buttons a toast must never cover. */
+export const TopToastLayout = ({ children }: { children: ReactNode }) => {
+  const setIsAtTop = useSetIsAtTop();
+  useFocusEffect(
+    useCallback(() => {
+      setIsAtTop(true);
+      return () => setIsAtTop(false);
+    }, [setIsAtTop]),
+  );
+  return <>{children}</>;
+};
 
-const ToastView = ({ toast, onHide }: ToastViewProps) => {
+type ToastViewProps = { toast: Toast; isAtTop: boolean; onHide: (toast: null) => void };
+
+const ToastView = ({ toast, isAtTop, onHide }: ToastViewProps) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { message, isError, action } = toast;
@@ -41,7 +57,13 @@ const ToastView = ({ toast, onHide }: ToastViewProps) => {
   }, [toast, onHide]);
 
   return (
-    <KeyboardStickyView style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      enabled={!isAtTop}
+      style={[
+        styles.position,
+        isAtTop ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_OFFSET },
+      ]}
+    >
       <View
         role={isError ? 'alert' : 'status'}
         aria-live="polite"
@@ -71,10 +93,11 @@ const ToastView = ({ toast, onHide }: ToastViewProps) => {
 
 export const ToastProvider = ({ children }: { children: ReactNode }) => {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [isAtTop, setIsAtTop] = useState(false);
   return (
     <Provider value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onHide={setToast} />}
+      <PlacementProvider value={setIsAtTop}>{children}</PlacementProvider>
+      {toast && <ToastView toast={toast} isAtTop={isAtTop} onHide={setToast} />}
     </Provider>
   );
 };

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../theme/ThemeProvider';
 import { Button } from '../Button';
@@ -62,10 +62,7 @@ export const NativeSelect = <Value extends string>({
     <>
       <Touchable
         aria-label={t('fields.valueLabel', { label, value: selectedLabel })}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
         style={styles.container}
       >
         {children}
@@ -80,5 +77,6 @@ export const NativeSelect = <Value extends string>({
 
 const styles = StyleSheet.create({
   container: { maxWidth: '100%' },
-  invisible: { opacity: 0, width: '100%', height: '100%' },
+  // TalkBack skips a view whose opacity is 0.
+  invisible: { opacity: 0.01, width: '100%', height: '100%' },
 });
