@@ -6,8 +6,6 @@ import type { PdfPreviewProps } from '../../src/shared/services/PlatformComponen
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 type PdfPageProps = { pdf: PdfDocument; pageNumber: number; onError: () => void };
 
-const RENDER_SCALE = 2;
-
 const openPdf = async (uri: string): Promise<PdfDocument> => {
   const unpdf = await import('unpdf');
   // PDF.js detaches the buffer that it receives, so it gets a copy.
@@ -16,7 +14,8 @@ const openPdf = async (uri: string): Promise<PdfDocument> => {
 
 const drawPage = async (pdf: PdfDocument, pageNumber: number, canvas: HTMLCanvasElement) => {
   const page = await pdf.getPage(pageNumber);
-  const viewport = page.getViewport({ scale: RENDER_SCALE });
+  const scale = (canvas.clientWidth * devicePixelRatio) / page.getViewport({ scale: 1 }).width;
+  const viewport = page.getViewport({ scale });
   Object.assign(canvas, { width: viewport.width, height: viewport.height });
   await page.render({ canvas, viewport }).promise;
 };

@@ -46,6 +46,7 @@ export const composeReport = (data: ReportData): ReportContent => {
     ...createIfIncluded('sideEffects', createSideEffectTable),
     ...createIfIncluded('triggers', createTriggerTable),
   ];
+  const timelineTables = data.sections.has('timeline') ? createTimelineTables(data) : [];
   return {
     title: header.title,
     pageHeader: joinDetails([formatPatient(data), formatFullRange(data)]),
@@ -56,6 +57,8 @@ export const composeReport = (data: ReportData): ReportContent => {
       ...createIfIncluded('medications', createPlanTable),
       ...emergencyTables.map(truncateTable),
       { kind: 'tableGroup', tables: tagTables.map(truncateTable) },
+      // The message of an empty timeline needs no page of its own.
+      ...timelineTables.filter(table => table.rows.length === 0),
     ],
     details: [
       {
@@ -65,7 +68,7 @@ export const composeReport = (data: ReportData): ReportContent => {
       ...createIfIncluded('medications', createChangeTable, createTakenDoseTable),
       ...[...emergencyTables, ...tagTables].filter(isTruncated),
       ...createIfIncluded('triggers', createNotedTriggerTable),
-      ...(data.sections.has('timeline') ? createTimelineTables(data) : []),
+      ...timelineTables.filter(table => table.rows.length > 0),
     ],
   };
 };

@@ -47,16 +47,11 @@ const getLogTime = ({ actedAt, timezone }: DoseLog): Pick<Entry, 'date' | 'at'> 
 
 const listEventEntries = (data: ReportData): Entry[] => {
   const { period, sections, clusters } = data;
-  const clusterLabels = new Map(
-    clusters.flatMap(({ events, seizureCount }) => {
-      const label = t('timeline.cluster', { seizureCount });
-      return events.map(event => [event, label] as const);
-    }),
-  );
+  const clusteredEvents = new Set(clusters.flatMap(cluster => cluster.events));
   const formatDetails = (event: DiaryEvent): string => {
     const triggers = event.triggers.filter(tag => isTriggerIncluded(tag, data));
     return joinDetails([
-      clusterLabels.get(event),
+      clusteredEvents.has(event) && t('timeline.cluster'),
       event.isDuringSleep && t('fromSleep'),
       event.hasInjury && t('timeline.injury'),
       sections.has('emergency') && event.deviceSwipe && t('timeline.deviceSwipe'),

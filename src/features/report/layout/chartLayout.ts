@@ -84,7 +84,7 @@ const layOutMarkerLabel = (label: string, x: number, frame: Frame): Band => {
 };
 
 export const layOutChart = (chart: ChartBlock, frame: Frame): Band[] => {
-  if (chart.bars.length === 0) {
+  if (chart.bars.every(bar => bar.count === 0)) {
     return [];
   }
   const positions = chart.markers.map(

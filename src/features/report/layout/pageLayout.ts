@@ -14,7 +14,7 @@ const LETTER: PaperSize = { width: 612, height: 792 };
 /** The regions in which Unicode CLDR gives US Letter as the paper size. */
 const LETTER_COUNTRY_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
-export const PAGE_MARGIN = 40;
+export const PAGE_MARGIN = 36;
 const FOOTER_HEIGHT = 16;
 
 export const getPaperSize = (countryCode: string): PaperSize =>

@@ -14,7 +14,7 @@ import type { TableBlock, TableGroupBlock, TableRow } from '../content/blocks';
 import { t } from '../content/reportText';
 
 const COLUMN_GAP = 8;
-const ROW_PADDING = 2.5;
+const ROW_PADDING = 2.25;
 const GROUP_GAP = 28;
 /** A page break can divide a longer row after each this many lines. */
 const MAX_BAND_LINE_COUNT = 6;
