@@ -10,6 +10,8 @@ import { getOverview } from '../standIns/widgetRules';
 
 const WATCH_STATUSES: WatchStatus[] = ['ready', 'app_not_installed', 'not_paired', 'unsupported'];
 
+const DISPLAY_STYLE = { display: 'grid', gap: 8 };
+
 type DeviceDisplayProps = SectionProps & {
   device: 'Widget' | 'Watch';
   /** The device's seizure button. */
@@ -38,7 +40,7 @@ const DeviceDisplay = ({ services, device, children }: DeviceDisplayProps) => {
     : 'none';
 
   return (
-    <div role="group" aria-label={device}>
+    <div role="group" aria-label={device} style={DISPLAY_STYLE}>
       <p>Next dose: {overview.isExpired ? 'open Evenwave to refresh' : doseText}</p>
       <p>Seizures today: {overview.seizureCount}</p>
       <div className="row">

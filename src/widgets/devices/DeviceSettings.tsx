@@ -23,8 +23,6 @@ export const DeviceSettings = () => {
   return (
     <Section title={t('sectionTitle')}>
       <ListCard>
-        <WatchStatusRow />
-        <ListRow icon="layers" title={t('widgets.title')} subtitle={t('widgets.hint')} />
         <SwitchRow
           icon="heart-pulse"
           title={t('health:toggle.title')}
@@ -47,6 +45,10 @@ export const DeviceSettings = () => {
       {healthSync.status === 'on' && !healthSync.canWriteSeizures && (
         <HealthProblemNotice problem="sleepOnly" />
       )}
+      <ListCard>
+        <WatchStatusRow />
+        <ListRow icon="layers" title={t('widgets.title')} subtitle={t('widgets.hint')} />
+      </ListCard>
     </Section>
   );
 };

@@ -39,6 +39,7 @@ export const DeviceEventPrompt = () => {
       onDismiss={() => dismissal.mutate()}
     >
       <Button
+        variant="onGradient"
         size="small"
         icon="pencil"
         label={t('addDetails')}
