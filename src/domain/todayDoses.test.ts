@@ -31,6 +31,7 @@ describe('listTodayDoses', () => {
     ['2027-01-10 23:00', '2027-01-11 00:30', ['2027-01-11 due']],
     ['2027-01-11 00:20', '2027-01-11 00:30', ['2027-01-10 taken', '2027-01-11 due']],
     ['2027-01-11 00:20', '2027-01-11 08:00', ['2027-01-11 due']],
+    ['2027-01-11 07:50', '2027-01-11 08:00', ['2027-01-10 taken', '2027-01-11 due']],
   ])('with a dose taken at %s, lists at %s %j', (takenTime, time, expected) => {
     expect(listStates(time, plan, [buildLog(takenTime)])).toEqual(expected);
   });

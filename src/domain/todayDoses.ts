@@ -1,7 +1,7 @@
 import { groupBy } from './collections';
 import { addDays, HOUR_MS, toTime } from './dates';
 import { hasFeeling, listTakenLogs } from './doseAnswers';
-import { type Dose, isDoseOpen, listDoses } from './doses';
+import { type Dose, isDoseOpen, listDoses, MISSED_AFTER_MS } from './doses';
 import type { DateRange, DoseLog, LocalDate, Plan } from './records';
 import { getLocalDate, getTimeOfDay, resolveWallClock } from './timezones';
 
@@ -32,7 +32,7 @@ export const getTodayRange = (today: LocalDate): DateRange => ({
 
 /**
  * The doses due on the phone's date, those that were still open at midnight, and last evening's
- * unanswered ones. An earlier dose that is answered leaves when it would have become missed.
+ * unanswered ones. An earlier dose that is answered today stays for `MISSED_AFTER_MS`.
  */
 export const listTodayDoses = (
   { plan, logs }: { plan: Plan; logs: DoseLog[] },
@@ -43,10 +43,13 @@ export const listTodayDoses = (
   const startTime = resolveWallClock(today, '00:00', timezone);
   const endTime = resolveWallClock(addDays(today, 1), '00:00', timezone);
 
-  const isCarriedOver = ({ decidingLog, scheduledTime, missedTime }: Dose): boolean =>
-    decidingLog
-      ? toTime(decidingLog.actedAt) >= startTime && now < missedTime
-      : missedTime > startTime || now < scheduledTime + MISSED_DOSE_DISPLAY_MS;
+  const isCarriedOver = ({ decidingLog, scheduledTime, missedTime }: Dose): boolean => {
+    if (!decidingLog) {
+      return missedTime > startTime || now < scheduledTime + MISSED_DOSE_DISPLAY_MS;
+    }
+    const actedTime = toTime(decidingLog.actedAt);
+    return actedTime >= startTime && now < actedTime + MISSED_AFTER_MS;
+  };
 
   return listDoses(plan, logs, getTodayRange(today), now).filter(dose =>
     dose.scheduledTime < startTime ? isCarriedOver(dose) : dose.scheduledTime < endTime,

@@ -55,6 +55,7 @@ test.each([
     5,
     /^Poor sleep ranks first: you logged a seizure on 40% of days with it and 10% of days without/,
   ],
+  [20, /^Poor sleep ranks first, but seizures were no more common with it/],
 ])('describes a trigger that occurred on %i days', (dayCount, expectedPattern) => {
   const trigger = {
     tag: 'poor sleep',

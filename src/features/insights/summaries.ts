@@ -116,7 +116,12 @@ export const describeTriggers = (triggers: TriggerComparison[], seizureCount: nu
   const [withShare, withoutShare] = [withTrigger, withoutTrigger].map(group =>
     formatPercent(Math.round(getSeizureDayShare(group) * 100)),
   );
-  return t('triggers.summary', { trigger: getTagLabel(tag), withShare, withoutShare });
+  const isMoreCommon = getSeizureDayShare(withTrigger) > getSeizureDayShare(withoutTrigger);
+  return t(isMoreCommon ? 'triggers.summary' : 'triggers.noDifference', {
+    trigger: getTagLabel(tag),
+    withShare,
+    withoutShare,
+  });
 };
 
 export const describeDayParts = (dayParts: DayPartCount[]): string => {

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { listTakenLogs } from '../../domain/doseAnswers';
 import type { Dose } from '../../domain/doses';
@@ -14,9 +13,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { MedicationBadge } from '../../shared/ui/Badge';
 import { ListRow } from '../../shared/ui/ListRow';
 import { DOSE_STATUS_APPEARANCE, DoseStatusPill, StatusPill } from '../../shared/ui/StatusPill';
-
-/** Above this text size the badge gives its width to the medication's name. */
-const MAX_BADGE_FONT_SCALE = 1.5;
+import { useIsBadgeVisible } from '../medications/useIsBadgeVisible';
 
 type DoseStateProps = { dose: Dose; clock: ClockReading };
 
@@ -47,16 +44,14 @@ type DoseRowProps = DoseStateProps & {
 
 export const DoseRow = ({ dose, clock, onPress, isActive = false }: DoseRowProps) => {
   const { t } = useTranslation('doses');
-  const { fontScale } = useWindowDimensions();
+  const isBadgeVisible = useIsBadgeVisible();
   const log = dose.decidingLog;
   const isPlainlyFinished = !isActive && log !== null && listTakenLogs(dose).length < 2;
   return (
     <ListRow
       title={dose.medication.name}
       subtitle={describeDose(dose, clock)}
-      leading={
-        fontScale <= MAX_BADGE_FONT_SCALE && <MedicationBadge medication={dose.medication} />
-      }
+      leading={isBadgeVisible && <MedicationBadge medication={dose.medication} />}
       trailing={!isPlainlyFinished && <DoseState dose={dose} clock={clock} />}
       endIcon={isActive ? null : 'chevron-right'}
       onPress={onPress}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsBadgeVisible } from './useIsBadgeVisible';
 import type { Medication } from '../../domain/records';
 import { SPACING } from '../../shared/theme/metrics';
 import { MedicationBadge } from '../../shared/ui/Badge';
@@ -8,8 +9,6 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
 
 const MIN_ROW_WIDTH = 200;
-/** Above this a name needs the badge's width to stay in one piece. */
-const MAX_BADGE_FONT_SCALE = 1.5;
 
 type MedicationRowProps = {
   medication: Medication;
@@ -22,13 +21,14 @@ type MedicationRowProps = {
 
 export const MedicationRow = ({ medication, button, ...row }: MedicationRowProps) => {
   const { fontScale } = useWindowDimensions();
+  const isBadgeVisible = useIsBadgeVisible();
   return (
     <WrapRow style={styles.container}>
       <View style={[styles.row, { flexBasis: MIN_ROW_WIDTH * fontScale }]}>
         <ListRow
           {...row}
           title={medication.name}
-          leading={fontScale <= MAX_BADGE_FONT_SCALE && <MedicationBadge medication={medication} />}
+          leading={isBadgeVisible && <MedicationBadge medication={medication} />}
           endIcon={button ? null : 'chevron-right'}
         />
       </View>

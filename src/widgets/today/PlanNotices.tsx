@@ -18,15 +18,17 @@ import { Badge } from '../../shared/ui/Badge';
 import { ListCard } from '../../shared/ui/Card';
 import type { IconName } from '../../shared/ui/icons';
 import { ListRow } from '../../shared/ui/ListRow';
+import { useIsBadgeVisible } from '../medications/useIsBadgeVisible';
 
 type SupplyRowProps = { medication: Medication; icon: IconName; title: string; subtitle: string };
 
 const SupplyRow = ({ medication, icon, ...text }: SupplyRowProps) => {
   const navigation = useNavigation();
+  const isBadgeVisible = useIsBadgeVisible();
   return (
     <ListRow
       {...text}
-      leading={<Badge tone="warning" icon={icon} />}
+      leading={isBadgeVisible && <Badge tone="warning" icon={icon} />}
       onPress={() =>
         navigation.navigate('MedicationEdit', { medicationId: medication.id, showsSupply: true })
       }
