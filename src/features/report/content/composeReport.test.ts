@@ -130,3 +130,9 @@ test('gives no seizure count for a range before the diary began', async () => {
   expect(text).toContain('The diary began on 1 January 2027, after this period');
   expect(text).toContain('"value":"–","label":"seizures"');
 });
+
+test('gives the amount of an emergency medication in the plan', async () => {
+  const medication = buildMedication({ category: 'emergency', strength: 10 });
+
+  expect(await composeText({ medications: [medication] })).toContain('Emergency · 10 mg');
+});

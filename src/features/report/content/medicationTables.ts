@@ -74,7 +74,10 @@ const listPlanRows = (medication: Medication, data: ReportData): TableRow[] => {
 
   const { takenCount, skippedCount, missedCount, doseCount, percent } = measureAdherence(doses);
   const unscheduledText = isAvailable
-    ? i18next.t(`medicationCategories.${medication.category}`)
+    ? joinDetails([
+        i18next.t(`medicationCategories.${medication.category}`),
+        medication.strength !== null && formatAmount(medication.strength, medication),
+      ])
     : t('plan.notInUse');
   const cells = [
     medication.name,
