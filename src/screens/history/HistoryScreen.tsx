@@ -37,7 +37,14 @@ export const HistoryScreen = () => {
         <NoteSearch />
       ) : (
         <QueryView query={query}>
-          {records => <MonthHistory records={records} view={view} onChangeView={setView} />}
+          {records => (
+            <MonthHistory
+              records={records}
+              selectedDate={view.month === records.month ? view.selectedDate : null}
+              filter={view.filter}
+              onChangeView={setView}
+            />
+          )}
         </QueryView>
       )}
     </Screen>

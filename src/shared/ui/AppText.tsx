@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE } from './useFontScale';
@@ -13,30 +14,32 @@ type AppTextProps = TextProps & {
   isTabular?: boolean;
 };
 
-export const AppText = ({
-  variant = 'body',
-  color = variant === 'caption' || variant === 'label' ? 'textSecondary' : 'text',
-  isCentered = false,
-  isTabular = false,
-  style,
-  ...textProps
-}: AppTextProps) => {
-  const { colors } = useTheme();
-  return (
-    <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...textProps}
-      style={[
-        variantStyles[variant],
-        styles.text,
-        isCentered && styles.centered,
-        isTabular && styles.tabular,
-        { color: colors[color] },
-        style,
-      ]}
-    />
-  );
-};
+export const AppText = memo(
+  ({
+    variant = 'body',
+    color = variant === 'caption' || variant === 'label' ? 'textSecondary' : 'text',
+    isCentered = false,
+    isTabular = false,
+    style,
+    ...textProps
+  }: AppTextProps) => {
+    const { colors } = useTheme();
+    return (
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...textProps}
+        style={[
+          variantStyles[variant],
+          styles.text,
+          isCentered && styles.centered,
+          isTabular && styles.tabular,
+          { color: colors[color] },
+          style,
+        ]}
+      />
+    );
+  },
+);
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -10,7 +11,7 @@ import { useTheme } from '../theme/ThemeProvider';
 
 type BadgeProps = { tone: Tone } & ({ icon: IconName } | { initials: string });
 
-export const Badge = (props: BadgeProps) => {
+export const Badge = memo((props: BadgeProps) => {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[props.tone];
   return (
@@ -24,7 +25,7 @@ export const Badge = (props: BadgeProps) => {
       )}
     </View>
   );
-};
+});
 
 const UNSCHEDULED_TONES: Partial<Record<MedicationCategory, Tone>> = {
   as_needed: 'success',

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
@@ -14,7 +14,7 @@ type GradientProps = {
 };
 
 /** Fills its parent, behind the siblings that follow it. */
-export const Gradient = ({ variant }: GradientProps) => {
+export const Gradient = memo(({ variant }: GradientProps) => {
   const { headerGradient } = useTheme();
   const id = useId().replace(/\W/g, '');
   const isButton = variant === 'button';
@@ -34,7 +34,7 @@ export const Gradient = ({ variant }: GradientProps) => {
       </Svg>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'none' },

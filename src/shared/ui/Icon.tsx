@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { type IconName, ICONS } from './icons';
@@ -7,7 +8,7 @@ import { useTheme } from '../theme/ThemeProvider';
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 
 /** Decorative: the control or the text beside it carries the label. */
-export const Icon = ({ name, size = 22, color = 'textSecondary' }: IconProps) => {
+export const Icon = memo(({ name, size = 22, color = 'textSecondary' }: IconProps) => {
   const { colors } = useTheme();
   const Glyph = ICONS[name];
   return (
@@ -15,4 +16,4 @@ export const Icon = ({ name, size = 22, color = 'textSecondary' }: IconProps) =>
       <Glyph size={size} color={colors[color]} strokeWidth={1.9} />
     </View>
   );
-};
+});

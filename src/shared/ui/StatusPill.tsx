@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { useTheme } from '../theme/ThemeProvider';
 
 type StatusPillProps = { label: string; tone: Tone; icon?: IconName };
 
-export const StatusPill = ({ label, tone, icon }: StatusPillProps) => {
+export const StatusPill = memo(({ label, tone, icon }: StatusPillProps) => {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -22,7 +23,7 @@ export const StatusPill = ({ label, tone, icon }: StatusPillProps) => {
       </AppText>
     </View>
   );
-};
+});
 
 export const DOSE_STATUS_APPEARANCE: Record<DoseStatus, { tone: Tone; icon: IconName }> = {
   due: { tone: 'accent', icon: 'bell' },

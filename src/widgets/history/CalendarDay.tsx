@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.badge,
     borderWidth: 1.5,
   },
-  markers: { flexDirection: 'row', height: MARKER_SIZE },
+  markers: { flexDirection: 'row', alignItems: 'center', height: MARKER_SIZE },
 });

@@ -11,6 +11,9 @@ import { RADIUS, SPACING } from '../../shared/theme/metrics';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { Divider } from '../../shared/ui/Card';
 
+/** A month change renders every mounted row, so few are kept beyond the screen. */
+const DRAW_DISTANCE = 200;
+
 export type DayListItem =
   | { key: string; day: HistoryDay }
   | { key: string; entry: HistoryEntry; isFirst: boolean; isLast: boolean };
@@ -48,6 +51,7 @@ export const DayList = ({ days, today, searchText, renderDayHeader, ...list }: D
     <FlashList
       {...list}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={item => item.key}
       getItemType={item => ('day' in item ? 'day' : item.entry.type)}
       // The default would scroll the calendar away when a selection or filter changes the items.

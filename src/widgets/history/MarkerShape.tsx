@@ -1,4 +1,4 @@
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 
 import type { Marker } from '../../features/history/historyDays';
 import type { ColorName } from '../../shared/theme/colors';
@@ -6,25 +6,37 @@ import { useTheme } from '../../shared/theme/ThemeProvider';
 
 export const MARKER_SIZE = 9;
 
-/** Paths in a 10 by 10 box. The shapes differ, so that no marker relies on its colour. */
-const SHAPES: Record<Marker, { path: string; color: ColorName }> = {
-  seizure: { path: 'M5 0 10 5 5 10 0 5Z', color: 'seizure' },
-  otherEvent: { path: 'M5 1 9.5 9H.5Z', color: 'accent' },
-  doseTaken: { path: 'M2 5a3 3 0 1 0 6 0 3 3 0 1 0-6 0Z', color: 'success' },
-  doseNotTaken: {
-    path: 'M.5 5a4.5 4.5 0 1 0 9 0 4.5 4.5 0 1 0-9 0ZM2.5 5a2.5 2.5 0 1 0 5 0 2.5 2.5 0 1 0-5 0Z',
-    color: 'warning',
-  },
-  checkIn: { path: 'M1.5 3.8h7v2.4h-7Z', color: 'outline' },
+type Appearance = {
+  color: ColorName;
+  colorProperty: 'backgroundColor' | 'borderColor' | 'borderBottomColor';
+};
+
+const APPEARANCES: Record<Marker, Appearance> = {
+  seizure: { color: 'seizure', colorProperty: 'backgroundColor' },
+  otherEvent: { color: 'accent', colorProperty: 'borderBottomColor' },
+  doseTaken: { color: 'success', colorProperty: 'backgroundColor' },
+  doseNotTaken: { color: 'warning', colorProperty: 'borderColor' },
+  checkIn: { color: 'outline', colorProperty: 'backgroundColor' },
 };
 
 type MarkerShapeProps = { marker: Marker; color?: ColorName };
 
-export const MarkerShape = ({ marker, color = SHAPES[marker].color }: MarkerShapeProps) => {
+/** A plain view, because a month has about 80 markers and an SVG costs several times as much. */
+export const MarkerShape = ({ marker, color = APPEARANCES[marker].color }: MarkerShapeProps) => {
   const { colors } = useTheme();
+  const { colorProperty } = APPEARANCES[marker];
   return (
-    <Svg aria-hidden width={MARKER_SIZE} height={MARKER_SIZE} viewBox="0 0 10 10">
-      <Path d={SHAPES[marker].path} fill={colors[color]} fillRule="evenodd" />
-    </Svg>
+    <View
+      style={[shapes[marker], { borderColor: colors.transparent, [colorProperty]: colors[color] }]}
+    />
   );
 };
+
+/** A diamond, a triangle, a dot, a ring and a bar, so that no marker relies on its colour. */
+const shapes = StyleSheet.create({
+  seizure: { width: 6.5, height: 6.5, marginHorizontal: 1.25, transform: [{ rotate: '45deg' }] },
+  otherEvent: { borderLeftWidth: 4, borderRightWidth: 4, borderBottomWidth: 7 },
+  doseTaken: { width: 6, height: 6, marginHorizontal: 1.5, borderRadius: 3 },
+  doseNotTaken: { width: 8, height: 8, marginHorizontal: 0.5, borderRadius: 4, borderWidth: 2 },
+  checkIn: { width: 6, height: 2, marginHorizontal: 1.5 },
+});

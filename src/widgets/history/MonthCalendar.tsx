@@ -52,8 +52,10 @@ export const MonthCalendar = ({ onChangeMonth, ...state }: MonthCalendarProps) =
   <Card style={styles.card}>
     <MonthNavigation month={state.month} today={state.today} onChange={onChangeMonth} />
     <CalendarStateProvider value={state}>
+      {/* `initialDate` would render every day twice, since the library applies it in an effect. */}
       <Calendar
-        initialDate={state.month}
+        key={state.month}
+        current={state.month}
         firstDay={getFirstWeekday() % 7}
         theme={CALENDAR_THEME}
         customHeader={WeekdayHeader}

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,99 +27,100 @@ import { Notice } from '../../shared/ui/Notice';
 
 export type HistoryView = { month: Month; selectedDate: LocalDate | null; filter: HistoryFilter };
 
-type MonthHistoryProps = {
-  /** Those of the previous month while `view.month` loads. */
+type MonthHistoryProps = Omit<HistoryView, 'month'> & {
   records: MonthRecords;
-  view: HistoryView;
   onChangeView: (view: HistoryView) => void;
 };
 
-export const MonthHistory = ({ records, view, onChangeView }: MonthHistoryProps) => {
-  const { t } = useTranslation('history');
-  const clock = useNow();
-  const listRef = useRef<FlashListRef<DayListItem>>(null);
-  const { today } = clock;
-  const { month } = records;
-  const { filter } = view;
-  const selectedDate = view.month === month ? view.selectedDate : null;
-  const previousMonth = addMonths(month, -1);
+/** Memoized, so that the month on screen does not render again while the next one loads. */
+export const MonthHistory = memo(
+  ({ records, selectedDate, filter, onChangeView }: MonthHistoryProps) => {
+    const { t } = useTranslation('history');
+    const clock = useNow();
+    const listRef = useRef<FlashListRef<DayListItem>>(null);
+    const { today } = clock;
+    const { month } = records;
+    const previousMonth = addMonths(month, -1);
 
-  const entries = useMemo(() => listHistoryEntries(records, clock), [records, clock]);
-  const days = useMemo(() => groupIntoDays(filterEntries(entries, filter)), [entries, filter]);
-  const listedDays = useMemo(
-    () => selectListedDays(days, month, selectedDate),
-    [days, month, selectedDate],
-  );
+    const entries = useMemo(() => listHistoryEntries(records, clock), [records, clock]);
+    const days = useMemo(() => groupIntoDays(filterEntries(entries, filter)), [entries, filter]);
+    const listedDays = useMemo(
+      () => selectListedDays(days, month, selectedDate),
+      [days, month, selectedDate],
+    );
 
-  const changeFilter = (newFilter: HistoryFilter): void =>
-    onChangeView({ ...view, filter: newFilter });
-  const toggleDate = (date: LocalDate): void =>
-    onChangeView({
-      filter,
-      month: getMonth(date),
-      selectedDate: date === selectedDate ? null : date,
-    });
-  const changeMonth = (newMonth: Month): void => {
-    onChangeView({ filter, month: newMonth, selectedDate: null });
-    listRef.current?.scrollToOffset({ offset: 0, skipFirstItemOffset: true });
-  };
+    const changeFilter = (newFilter: HistoryFilter): void =>
+      onChangeView({ month, selectedDate, filter: newFilter });
+    const toggleDate = (date: LocalDate): void =>
+      onChangeView({
+        filter,
+        month: getMonth(date),
+        selectedDate: date === selectedDate ? null : date,
+      });
+    const changeMonth = (newMonth: Month): void => {
+      onChangeView({ filter, month: newMonth, selectedDate: null });
+      listRef.current?.scrollToOffset({ offset: 0, skipFirstItemOffset: true });
+    };
 
-  return (
-    <DayList
-      ref={listRef}
-      days={listedDays}
-      today={today}
-      renderDayHeader={day => (
-        <>
-          <DayHeader hasSeizureCount day={day} today={today} />
-          {day.date === selectedDate && day.date <= today && (
-            <SelectedDayActions
-              day={day}
-              filter={filter}
-              hasCheckIn={records.checkIns.some(checkIn => checkIn.date === day.date)}
+    return (
+      <DayList
+        ref={listRef}
+        days={listedDays}
+        today={today}
+        renderDayHeader={day => (
+          <>
+            <DayHeader hasSeizureCount day={day} today={today} />
+            {day.date === selectedDate && day.date <= today && (
+              <SelectedDayActions
+                day={day}
+                filter={filter}
+                hasCheckIn={records.checkIns.some(checkIn => checkIn.date === day.date)}
+              />
+            )}
+          </>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {records.isRestoring && (
+              <Notice tone="accent" icon="download" message={t('restoring')} />
+            )}
+            <MonthCalendar
+              month={month}
+              today={today}
+              selectedDate={selectedDate}
+              days={days}
+              onSelectDate={toggleDate}
+              onChangeMonth={changeMonth}
             />
-          )}
-        </>
-      )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {records.isRestoring && <Notice tone="accent" icon="download" message={t('restoring')} />}
-          <MonthCalendar
+            <FilterChips
+              accessibilityLabel={t('filterLabel')}
+              options={HISTORY_FILTERS.map(value => ({ value, label: t(`filters.${value}`) }))}
+              value={filter}
+              onChange={changeFilter}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyMonth
             month={month}
-            today={today}
-            selectedDate={selectedDate}
-            days={days}
-            onSelectDate={toggleDate}
-            onChangeMonth={changeMonth}
+            isFiltered={filter !== 'all'}
+            onClearFilter={() => changeFilter('all')}
           />
-          <FilterChips
-            accessibilityLabel={t('filterLabel')}
-            options={HISTORY_FILTERS.map(value => ({ value, label: t(`filters.${value}`) }))}
-            value={filter}
-            onChange={changeFilter}
-          />
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyMonth
-          month={month}
-          isFiltered={filter !== 'all'}
-          onClearFilter={() => changeFilter('all')}
-        />
-      }
-      ListFooterComponent={
-        listedDays.length === 0 ? null : (
-          <Button
-            variant="plain"
-            label={t('showMonth', { month: formatDate(previousMonth, 'monthTitle') })}
-            onPress={() => changeMonth(previousMonth)}
-            style={styles.footer}
-          />
-        )
-      }
-    />
-  );
-};
+        }
+        ListFooterComponent={
+          listedDays.length === 0 ? null : (
+            <Button
+              variant="plain"
+              label={t('showMonth', { month: formatDate(previousMonth, 'monthTitle') })}
+              onPress={() => changeMonth(previousMonth)}
+              style={styles.footer}
+            />
+          )
+        }
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },

@@ -13,6 +13,7 @@ import { Icon } from '../../shared/ui/Icon';
 import { IconButton } from '../../shared/ui/IconButton';
 import { Sheet } from '../../shared/ui/Sheet';
 import { Touchable } from '../../shared/ui/Touchable';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 
 type MonthNavigationProps = { month: Month; today: LocalDate; onChange: (month: Month) => void };
 
@@ -21,11 +22,13 @@ export const MonthNavigation = ({ month, today, onChange }: MonthNavigationProps
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const title = formatDate(month, 'monthTitle');
   const previousMonth = addMonths(month, -1);
+  useAnnouncement(title);
 
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={t('calendar.chooseMonth', { month: title })}
+        aria-live="polite"
         onPress={() => setIsPickerOpen(true)}
         style={styles.title}
       >
