@@ -45,8 +45,17 @@ const openCodeEntry: Step = async page => {
   await expectText(page, 'Check your email');
 };
 
-const openOnboarding: Step = async page => {
-  await openCodeEntry(page);
+const openResetCodeEntry: Step = async page => {
+  await signOut(page);
+  await pressButton(page, 'Sign in');
+  await fillField(page, 'Email', NEWCOMER.email);
+  await pressButton(page, 'Forgotten your password?');
+  await fillField(page, 'New password', NEWCOMER.password);
+  await pressButton(page, 'Send code');
+  await expectText(page, 'Check your email');
+};
+
+const enterCode: Step = async page => {
   const code = await page.evaluate(
     email => window.preview.sampleServer.state.codes.get(email),
     NEWCOMER.email,
@@ -127,13 +136,16 @@ export const STATES: ScreenState[] = [
     [openCodeEntry, page => fillField(page, 'Code', '12345678')],
     'That code is wrong',
   ),
-  createState('onboarding-details', [openOnboarding], 'Who is this diary for?'),
+  createState('reset-password-unknown-address', [openResetCodeEntry, enterCode], 'has no Evenwave account'),
+  createState('sign-in-offline', [signOut, goOffline, page => signIn(page, NEWCOMER)], 'Can’t reach Evenwave'),
+  createState('onboarding-details', [openCodeEntry, enterCode], 'Who is this diary for?'),
   createState(
     'onboarding-notifications',
-    [openOnboarding, press('Skip for now')],
+    [openCodeEntry, enterCode, press('Skip for now')],
     'Take each dose on time',
   ),
   createState('profile', [page => openTab(page, 'Profile')], 'Personal details'),
+  { ...createState('profile-long', [page => openTab(page, 'Profile')], 'Personal details'), sample: 'long' },
   createState('profile-details', [openRow('Personal details')], 'Date of birth'),
   createState('profile-phone-name', [openRow('Phone name')], 'who logged what'),
   createState('profile-sign-out', [openRow('Sign out')], 'Sign out of this phone?'),

@@ -78,6 +78,18 @@ export const STATES: ScreenState[] = [
     },
   },
   {
+    name: 'seizure-timer-offline-with-another-phone',
+    sample: 'typical',
+    open: async page => {
+      await overrideStatus(page, { deviceCount: 2 });
+      await setOnline(page, false);
+      await advanceTime(page, HOUR_MS);
+      await pressButton(page, 'Timer');
+      await expectText(page, 'Seizure stopped');
+      await expectText(page, 'Last updated');
+    },
+  },
+  {
     name: 'today-wrong-clock',
     sample: 'typical',
     open: async page => {

@@ -6,7 +6,7 @@ const EXCERPT_LENGTH = 110;
 export type NoteEntry = EventEntry | CheckInEntry;
 export type SearchableNote = { entry: NoteEntry; foldedText: string };
 
-export const getNoteText = (entry: NoteEntry): string =>
+const getNoteText = (entry: NoteEntry): string =>
   entry.type === 'event' ? entry.event.notes : entry.checkIn.diet;
 
 const normalizeText = (text: string): string => text.normalize('NFC').replace(/\s+/g, ' ').trim();

@@ -11,7 +11,7 @@ import { formatDuration } from '../../shared/localization/formatValues';
 import type { Services } from '../../shared/services/Services';
 import type { Unsubscribe } from '../../shared/services/Unsubscribe';
 
-export const TIMER_NOTIFICATION_ID = 'seizure-timer';
+const TIMER_NOTIFICATION_ID = 'seizure-timer';
 
 type TimerAlert = { time: number; thresholdSec: number };
 

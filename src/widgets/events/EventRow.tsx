@@ -20,7 +20,7 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { StatusPill } from '../../shared/ui/StatusPill';
 import { WrapRow } from '../../shared/ui/WrapRow';
 
-export const EVENT_KIND_APPEARANCE: Record<EventKind, { tone: Tone; icon: IconName }> = {
+const EVENT_KIND_APPEARANCE: Record<EventKind, { tone: Tone; icon: IconName }> = {
   seizure: { tone: 'seizure', icon: 'activity' },
   aura: { tone: 'accent', icon: 'waves' },
   side_effect: { tone: 'warning', icon: 'pill' },
