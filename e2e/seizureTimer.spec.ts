@@ -50,6 +50,21 @@ test('the threshold alerts on screen and by notification', async ({ account, ope
     .toMatchObject([{ id: 'seizure-timer' }]);
 });
 
+test('Given now needs no scrolling on a small phone at the threshold', async ({
+  account,
+  openPhone,
+}) => {
+  await account.pushRecords({ medications: [MIDAZOLAM] });
+  const page = await openPhone({ account });
+  await page.setViewportSize({ width: 375, height: 740 });
+  await startTimer(page);
+
+  await advanceTime(page, 5 * MINUTE_MS);
+
+  await expectText(page, 'Timer has reached 5 min');
+  await expect(page.getByRole('button', { name: /^Given now/ })).toBeInViewport({ ratio: 1 });
+});
+
 test('the screen stays awake only while the timer shows', async ({ account, openPhone }) => {
   const page = await openPhone({ account });
   const isKeptAwake = () => page.evaluate(() => window.preview.deviceInfo.isKeptAwake.getValue());

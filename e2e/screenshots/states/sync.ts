@@ -85,8 +85,7 @@ export const STATES: ScreenState[] = [
       await setOnline(page, false);
       await advanceTime(page, HOUR_MS);
       await pressButton(page, 'Timer');
-      await expectText(page, 'Seizure stopped');
-      await expectText(page, 'Last updated');
+      await expectText(page, 'Doses from other phones may be missing');
     },
   },
   {

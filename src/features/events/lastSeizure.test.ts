@@ -13,8 +13,8 @@ test.each([
 });
 
 test.each([
-  ['2027-01-09T12:00:00.000Z', true],
-  ['2027-01-09T11:59:00.000Z', false],
-])('offers to repeat a seizure at %s for 24 hours', (startedAt, expected) => {
-  expect(isRepeatable(buildEvent({ startedAt }), Date.parse('2027-01-10T12:00Z'))).toBe(expected);
+  ['2027-01-09T00:00:00.000Z', true],
+  ['2027-01-08T23:59:00.000Z', false],
+])('offers to repeat a seizure at %s until the end of the next day', (startedAt, expected) => {
+  expect(isRepeatable(buildEvent({ startedAt }), '2027-01-10')).toBe(expected);
 });

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
 import type { EventSummary } from './eventQueries';
-import { countDaysBetween, toTime, DAY_MS } from '../../domain/dates';
+import { countDaysBetween, toTime } from '../../domain/dates';
 import type { DiaryEvent, LocalDate } from '../../domain/records';
 import { getEventDate } from '../../domain/timezones';
 import { formatTime } from '../../shared/localization/formatDates';
@@ -23,6 +23,6 @@ export const describeLastSeizure = (
   });
 };
 
-/** A seizure can be repeated in one tap for 24 hours, the time in which it can join a cluster. */
-export const isRepeatable = (seizure: DiaryEvent, now: number): boolean =>
-  now - toTime(seizure.startedAt) <= DAY_MS;
+/** Only a seizure of today or yesterday can be repeated in one tap. */
+export const isRepeatable = (seizure: DiaryEvent, today: LocalDate): boolean =>
+  countDaysBetween(getEventDate(seizure), today) <= 1;

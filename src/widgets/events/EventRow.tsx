@@ -31,12 +31,13 @@ type EventRowProps = {
   event: DiaryEvent;
   /** Adds the event's date, relative to this one. Omit it under a heading that names the date. */
   today?: LocalDate;
+  isClustered?: boolean;
   /** Shown below the details. */
   children?: ReactNode;
 };
 
 /** A row that opens the event for editing. */
-export const EventRow = ({ event, today, children }: EventRowProps) => {
+export const EventRow = ({ event, today, isClustered = false, children }: EventRowProps) => {
   const { t } = useTranslation(['events', 'common']);
   const navigation = useNavigation();
   const startTime = toTime(event.startedAt);
@@ -57,12 +58,13 @@ export const EventRow = ({ event, today, children }: EventRowProps) => {
       ])}
       onPress={() => navigation.navigate('LogEvent', { eventId: event.id })}
     >
-      {(hasEmergencyDose || event.hasInjury) && (
+      {(hasEmergencyDose || event.hasInjury || isClustered) && (
         <WrapRow style={styles.pills}>
           {hasEmergencyDose && (
             <StatusPill tone="warning" icon="syringe" label={t('row.emergencyDose')} />
           )}
           {event.hasInjury && <StatusPill tone="error" label={t('row.injury')} />}
+          {isClustered && <StatusPill tone="seizure" icon="layers" label={t('row.cluster')} />}
         </WrapRow>
       )}
       {children}

@@ -5,13 +5,13 @@ import { useEventSummary } from '../../features/events/eventQueries';
 import { describeLastSeizure, isRepeatable } from '../../features/events/lastSeizure';
 import { useSetting } from '../../shared/database/databaseHooks';
 import { IS_RESTORING } from '../../shared/database/sharedSettings';
-import { useNow } from '../../shared/services/useNow';
+import { useToday } from '../../shared/services/useNow';
 import { SPACING, TYPOGRAPHY } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 
 /** When the last seizure was, with a button that repeats a recent one. It sits on the gradient. */
 export const LastSeizureSummary = () => {
-  const { now, today } = useNow();
+  const today = useToday();
   const summary = useEventSummary().data;
   const isRestoring = useSetting(IS_RESTORING);
 
@@ -22,7 +22,7 @@ export const LastSeizureSummary = () => {
           {describeLastSeizure(summary, today)}
         </AppText>
       )}
-      {summary?.lastSeizure && isRepeatable(summary.lastSeizure, now) && (
+      {summary?.lastSeizure && isRepeatable(summary.lastSeizure, today) && (
         <LogAnotherButton seizureType={summary.lastSeizure.seizureType} />
       )}
     </View>

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DoseEntryRow } from './DoseEntryRow';
 import type { LocalDate } from '../../domain/records';
 import type { HistoryEntry } from '../../features/history/historyEntries';
 import { getExcerpt } from '../../features/history/noteSearch';
 import { formatDoseChange } from '../../shared/localization/formatPlan';
-import { SPACING } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Badge } from '../../shared/ui/Badge';
 import { ListRow } from '../../shared/ui/ListRow';
-import { StatusPill } from '../../shared/ui/StatusPill';
 import { CheckInRow } from '../checkIns/CheckInRow';
 import { EventRow } from '../events/EventRow';
 
@@ -31,12 +28,7 @@ export const EntryRow = ({ entry, today, searchText }: EntryRowProps) => {
   switch (entry.type) {
     case 'event':
       return (
-        <EventRow event={entry.event}>
-          {entry.isClustered && (
-            <View style={styles.pill}>
-              <StatusPill tone="seizure" icon="layers" label={t('entry.cluster')} />
-            </View>
-          )}
+        <EventRow event={entry.event} isClustered={entry.isClustered}>
           <NoteExcerpt note={entry.event.notes} searchText={searchText} />
         </EventRow>
       );
@@ -61,7 +53,3 @@ export const EntryRow = ({ entry, today, searchText }: EntryRowProps) => {
       );
   }
 };
-
-const styles = StyleSheet.create({
-  pill: { marginVertical: SPACING.xs },
-});

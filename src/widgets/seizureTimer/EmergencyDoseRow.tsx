@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AmountSheet } from './AmountSheet';
+import { LastDoseText } from './LastDoseText';
 import { toTime } from '../../domain/dates';
 import type { DoseLog, Medication } from '../../domain/records';
 import {
@@ -12,12 +13,10 @@ import {
 } from '../../features/seizureTimer/timerActions';
 import type { EmergencyOption } from '../../features/seizureTimer/timerQueries';
 import { useElapsedSec } from '../../features/seizureTimer/useElapsedSec';
-import { useDatabaseAction, useSetting } from '../../shared/database/databaseHooks';
-import { IS_RESTORING } from '../../shared/database/sharedSettings';
-import { formatDateTime, formatTime } from '../../shared/localization/formatDates';
+import { useDatabaseAction } from '../../shared/database/databaseHooks';
+import { formatTime } from '../../shared/localization/formatDates';
 import { formatAmount } from '../../shared/localization/formatValues';
 import { useServices } from '../../shared/services/servicesContext';
-import { useToday } from '../../shared/services/useNow';
 import { MIN_TOUCH_SIZE } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
@@ -81,8 +80,6 @@ type EmergencyDoseRowProps = EmergencyOption & { eventId: string };
 export const EmergencyDoseRow = ({ medication, lastLog, eventId }: EmergencyDoseRowProps) => {
   const { t } = useTranslation('timer');
   const { clock } = useServices();
-  const today = useToday();
-  const isRestoring = useSetting(IS_RESTORING);
   const recording = useDatabaseAction(recordTimerDose);
   // The time of the press, kept while the sheet asks for the amount.
   const [pendingTime, setPendingTime] = useState<number | null>(null);
@@ -115,13 +112,7 @@ export const EmergencyDoseRow = ({ medication, lastLog, eventId }: EmergencyDose
         }
       >
         {strength !== null && <AppText>{formatAmount(strength, medication)}</AppText>}
-        <AppText variant="caption">
-          {lastLog
-            ? t('doses.lastGiven', {
-                time: formatDateTime(toTime(lastLog.actedAt), lastLog.timezone, today),
-              })
-            : t(isRestoring ? 'doses.restoring' : 'doses.neverGiven')}
-        </AppText>
+        <LastDoseText lastLog={lastLog} />
         {timerLog && <RemoveDoseLink medication={medication} log={timerLog} />}
       </ListRow>
       {pendingTime !== null && (

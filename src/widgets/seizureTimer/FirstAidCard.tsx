@@ -8,18 +8,24 @@ import { SPACING } from '../../shared/theme/metrics';
 import { ListCard } from '../../shared/ui/Card';
 import { ErrorState } from '../../shared/ui/QueryView';
 
-/** First aid, then each emergency medication. */
-export const FirstAidCard = ({ eventId }: { eventId: string }) => {
+type FirstAidCardProps = { eventId: string; isPastThreshold: boolean };
+
+/** First aid and each emergency medication. Past the threshold the medications come first. */
+export const FirstAidCard = ({ eventId, isPastThreshold }: FirstAidCardProps) => {
   const options = useEmergencyOptions(useToday());
+  const steps = (
+    <View style={styles.steps}>
+      <FirstAidSteps />
+    </View>
+  );
   return (
     <ListCard>
-      <View style={styles.steps}>
-        <FirstAidSteps />
-      </View>
+      {!isPastThreshold && steps}
       {options.isError && <ErrorState onRetry={options.refetch} />}
       {options.data?.map(option => (
         <EmergencyDoseRow key={option.medication.id} {...option} eventId={eventId} />
       ))}
+      {isPastThreshold && steps}
     </ListCard>
   );
 };

@@ -13,7 +13,6 @@ import { useElapsedSec } from '../../features/seizureTimer/useElapsedSec';
 import { formatDuration } from '../../shared/localization/formatValues';
 import { SPACING } from '../../shared/theme/metrics';
 import { Notice } from '../../shared/ui/Notice';
-import { DataAgeNotice } from '../sync/DataAgeNotice';
 
 type TimerViewProps = { timer: SeizureTimer; isStored: boolean; thresholdSec: number };
 
@@ -48,8 +47,7 @@ export const TimerView = ({ timer, isStored, thresholdSec }: TimerViewProps) => 
         {!isStored && (
           <Notice isAlert tone="warning" icon="circle-alert" message={t('notStored')} />
         )}
-        <FirstAidCard eventId={timer.eventId} />
-        <DataAgeNotice />
+        <FirstAidCard eventId={timer.eventId} isPastThreshold={isPastThreshold} />
       </ScrollView>
       <View style={styles.footer}>
         <HelpButtons />

@@ -1,12 +1,12 @@
 import { Fragment, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Field, type FieldProps, useFieldBoxStyle } from './Field';
 import { FieldInput } from './FieldInput';
 import type { DurationText } from '../../forms/durationSchema';
-import { SPACING } from '../../theme/metrics';
+import { SPACING, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { AppText } from '../AppText';
 
 const PARTS = ['minutes', 'seconds'] as const;
@@ -25,6 +25,7 @@ export const FormDurationField = <Values extends FieldValues>({
   const { t } = useTranslation('events');
   const { field, fieldState } = useController({ control, name });
   const duration: DurationText = field.value;
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle(fieldState.invalid, isFocused);
 
@@ -43,7 +44,7 @@ export const FormDurationField = <Values extends FieldValues>({
               onChangeText={text => field.onChange({ ...duration, [part]: text })}
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
-              style={styles.input}
+              style={[styles.input, { maxWidth: MIN_TOUCH_SIZE * fontScale }]}
             />
             <AppText variant="caption" style={styles.unit}>
               {t(`duration.${part}Unit`)}
