@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { ServerAccount } from '../dev/scripts/serverClient';
 import { HOUR_MS, MINUTE_MS } from '../src/domain/dates';
 import { buildDoseLog, buildMedication, buildPlan, buildSlot } from '../test/builders';
+import { pressDoseButton } from './support/doses';
 import { expect, test } from './support/fixtures';
 import {
   advanceTime,
@@ -80,9 +81,9 @@ for (const [label, undoLabel] of [
   test(`${label} can be undone`, async ({ account, openPhone }) => {
     await addMedications(account, '20:00');
     const page = await openPhone({ account });
-    await pressButton(page, `${label}: Lamotrigine, 20:00`);
+    await pressDoseButton(page, `${label}: Lamotrigine, 20:00`);
 
-    await pressButton(page, `${undoLabel}: Lamotrigine, 20:00`);
+    await pressDoseButton(page, `${undoLabel}: Lamotrigine, 20:00`);
 
     await expectText(page, 'Due now');
   });
@@ -91,9 +92,9 @@ for (const [label, undoLabel] of [
 test('a feeling is kept with its dose', async ({ account, openPhone }) => {
   await addMedications(account, '20:00');
   const page = await openPhone({ account });
-  await pressButton(page, /^Taken: /);
+  await pressDoseButton(page, /^Taken: /);
 
-  await pressButton(page, /^How do you feel/);
+  await pressDoseButton(page, /^How do you feel/);
   await page.getByRole('radio', { name: 'Feeling: Good' }).click();
   await pressButton(page, 'Done');
   await openDose(page);
@@ -144,7 +145,7 @@ test('a dose that was just marked elsewhere offers the feeling prompt', async ({
 test('a deleted entry is restored by Undo', async ({ account, openPhone }) => {
   await addMedications(account, '20:00');
   const page = await openPhone({ account });
-  await pressButton(page, /^Taken: /);
+  await pressDoseButton(page, /^Taken: /);
   await openDose(page);
   await pressButton(page, 'Delete entry');
   await expectText(page, '0 of 1 taken');

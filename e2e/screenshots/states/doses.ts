@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { HOUR_MS } from '../../../src/domain/dates';
+import { pressDoseButton } from '../../support/doses';
 import { advanceTime, expectText, fillField, openTab, pressButton } from '../../support/phone';
 import type { ScreenState } from '../ScreenState';
 
 const takeDose = async (page: Page) => {
-  await pressButton(page, /^Taken: Levetiracetam/);
+  await pressDoseButton(page, /^Taken: Levetiracetam/);
   await expectText(page, '3 of 4 taken');
 };
 
@@ -39,8 +40,8 @@ export const STATES: ScreenState[] = [
     sample: 'typical',
     open: async page => {
       await takeDose(page);
-      await pressButton(page, /^Snooze 15 min: Lamotrigine/);
-      await pressButton(page, /^Morning doses/);
+      await pressDoseButton(page, /^Snooze 15 min: Lamotrigine/);
+      await pressDoseButton(page, /^Morning doses/);
       await expectText(page, '500 mg · 08:00');
     },
   },
@@ -69,7 +70,7 @@ export const STATES: ScreenState[] = [
     sample: 'typical',
     open: async page => {
       await takeDose(page);
-      await pressButton(page, /^How do you feel/);
+      await pressDoseButton(page, /^How do you feel/);
       await page.getByRole('radio', { name: 'Feeling: Good' }).click();
     },
   },
