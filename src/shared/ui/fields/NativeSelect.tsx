@@ -78,5 +78,5 @@ export const NativeSelect = <Value extends string>({
 const styles = StyleSheet.create({
   container: { maxWidth: '100%' },
   // TalkBack skips a view whose opacity is 0.
-  invisible: { opacity: 0.01, width: '100%', height: '100%' },
+  invisible: { opacity: Platform.OS === 'android' ? 0.01 : 0, width: '100%', height: '100%' },
 });
