@@ -10,7 +10,7 @@ export type DeviceBridge = {
   quarantineQueueFile(name: string): Promise<void>;
   /** Stores the JSON snapshot, reloads the widgets and sends it to the watch. */
   writeSnapshot(contents: string): Promise<void>;
-  /** Erases the snapshot on the phone and on the watch. */
+  /** Erases the snapshot on the phone and on the watch, and the quarantined files. */
   clearSnapshot(): Promise<void>;
   getWatchStatus(): Promise<WatchStatus>;
   onQueueChange(listener: () => void): Unsubscribe;
