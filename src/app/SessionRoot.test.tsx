@@ -13,7 +13,7 @@ const endSession = async (isAccountDeleted: boolean) => {
   const { services } = await createTestDevice({ events: [event] });
   const sessionStore = await openSessionStore(services.secretStore);
   renderApp(services);
-  await screen.findByRole('tab', { name: 'Today' });
+  await screen.findByRole('button', { name: 'Today' });
   await act(() =>
     sessionStore.saveSession({ userId: USER_ID, email: '', token: null, isAccountDeleted }),
   );
@@ -27,7 +27,7 @@ const endSession = async (isAccountDeleted: boolean) => {
 test('leaves the diary screens when the session expires', async () => {
   await endSession(false);
 
-  expect(screen.queryByRole('tab', { name: 'Today' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Today' })).toBeNull();
 });
 
 test('keeps the diary when the session expires', async () => {

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { TabParamList } from '../../shared/navigation/routes';
 import { SPACING } from '../../shared/theme/metrics';
@@ -19,6 +19,12 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Profile: 'user',
 };
 
+/** VoiceOver has no `tab` role. It reads a button inside a `tabbar` as a tab. */
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: { accessibilityRole: 'tabbar' }, tab: 'button' } as const)
+    : ({ bar: { role: 'tablist' }, tab: 'tab' } as const);
+
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -26,7 +32,11 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   return (
     <View style={{ backgroundColor: colors.card, paddingBottom: insets.bottom }}>
       <OfflineBanner />
-      <View role="tablist" style={[styles.tabs, { borderTopColor: colors.field }]}>
+      <View
+        {...ROLES.bar}
+        collapsable={false}
+        style={[styles.tabs, { borderTopColor: colors.field }]}
+      >
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
           const isSelected = index === state.index;
@@ -34,7 +44,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={ROLES.tab}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(`tabs.${name}`)}

@@ -11,7 +11,8 @@ import { IS_RESTORING } from '../../shared/database/sharedSettings';
 
 const { medications, slots } = buildPlan({ startDate: '2027-01-09', timeOfDay: '10:00' });
 
-const openTab = async (name: string) => fireEvent.press(await screen.findByRole('tab', { name }));
+const openTab = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
 
 /** At 12:00 on 10 January, with yesterday's dose taken and today's 10:00 dose open. */
 const openInsights = async () => {

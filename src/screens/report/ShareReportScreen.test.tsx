@@ -11,7 +11,7 @@ test('offers no report while the diary is being restored', async () => {
   await database.write(transaction => writeSetting(transaction, IS_RESTORING, true));
   renderApp(services);
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Insights' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Insights' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Share report' }));
 
   expect(await screen.findByText(/A report made now could miss entries/)).toBeOnTheScreen();
