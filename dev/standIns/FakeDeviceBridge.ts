@@ -125,7 +125,7 @@ export const createFakeDeviceBridge = (
       updateState({ snapshot: JSON.parse(contents) });
       cancelObsoleteReminders();
     },
-    clearSnapshot: async () => updateState({ snapshot: null }),
+    clearSnapshot: async () => updateState({ snapshot: null, quarantinedFiles: [] }),
     getWatchStatus: async () => state.getValue().watchStatus,
     onQueueChange: lastEntry.subscribe,
 
