@@ -31,6 +31,12 @@ const readDisplayedTitles = (page: Page) =>
 const waitForReminders = (page: Page) =>
   page.waitForFunction(() => window.preview.notifier.state.getValue().scheduled.length > 0);
 
+const pressReminder = (page: Page, actionId: 'taken' | 'open') =>
+  page.evaluate(id => {
+    const { notifier } = window.preview;
+    return notifier.pressAction(notifier.state.getValue().displayed[0].id, id);
+  }, actionId);
+
 const openDose = (page: Page) => page.getByRole('button', { name: 'Lamotrigine 100 mg' }).click();
 
 test('a new account is asked to add its first medication', async ({ account, openPhone }) => {
@@ -46,13 +52,39 @@ test('a reminder fires, and its Taken button records the dose', async ({ account
 
   await advanceTime(page, 2 * MINUTE_MS);
   await expect.poll(() => readDisplayedTitles(page)).toEqual(['Time for your 20:02 dose']);
-  await page.evaluate(() => {
-    const { notifier } = window.preview;
-    return notifier.pressAction(notifier.state.getValue().displayed[0].id, 'taken');
-  });
+  await pressReminder(page, 'taken');
 
   await expectText(page, '1 of 1 taken');
   await expectText(await openPhone({ account }), 'Taken at 20:02 on Preview phone');
+});
+
+test.describe('a tap on a reminder', () => {
+  const tapNextReminder = async (page: Page) => {
+    await waitForReminders(page);
+    await advanceTime(page, HOUR_MS);
+    await pressReminder(page, 'open');
+  };
+
+  test.beforeEach(({ account }) => addMedications(account, '21:00'));
+
+  test('brings Today forward', async ({ account, openPhone }) => {
+    const page = await openPhone({ account });
+    await openTab(page, 'Insights');
+
+    await tapNextReminder(page);
+
+    await expectText(page, 'Due now');
+  });
+
+  test('leaves an open form in front', async ({ account, openPhone }) => {
+    const page = await openPhone({ account });
+    await openTab(page, 'Medications');
+    await pressButton(page, 'Add medication');
+
+    await tapNextReminder(page);
+
+    await expectText(page, 'Add a time');
+  });
 });
 
 test('taking doses in a row moves no other button', async ({ account, openPhone }) => {

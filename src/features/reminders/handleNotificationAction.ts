@@ -2,6 +2,7 @@ import i18next from 'i18next';
 
 import { isReminderId } from './notificationChanges';
 import { isActiveAccount, reconcileReminders } from './reconcileReminders';
+import { reportReminderOpened } from './reminderOpenings';
 import { type DoseAnswer, parseDoseKey } from '../../domain/doseAnswers';
 import { recordDoseAnswer } from '../../shared/database/doseAnswerWrites';
 import { openAccountDatabase } from '../../shared/database/openAccountDatabase';
@@ -39,6 +40,9 @@ export const handleNotificationAction = async (
     if (!(await isActiveAccount(services, data.accountId))) {
       await services.notifier.cancel(notificationId);
       return;
+    }
+    if (actionId === 'open') {
+      reportReminderOpened();
     }
     const database = await openAccountDatabase(services, data.accountId);
     if (answer) {

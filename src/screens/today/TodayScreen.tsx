@@ -3,6 +3,7 @@ import { type ComponentRef, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTodayOnReminderOpened } from '../../features/reminders/reminderOpenings';
 import { useNow } from '../../shared/services/useNow';
 import { SPACING } from '../../shared/theme/metrics';
 import { useTheme } from '../../shared/theme/ThemeProvider';
@@ -25,6 +26,7 @@ export const TodayScreen = () => {
   const { today, timezone } = useNow();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useScrollToTop(scrollRef);
+  useTodayOnReminderOpened();
   // The notices of a new date or zone appear at the top.
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
