@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +21,7 @@ import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 type EventFieldsProps = { control: Control<EventFormValues>; event: Draft<DiaryEvent> };
 
 /** The fields of the chosen kind. `event` is the record as it was when the form opened. */
-export const EventFields = ({ control, event }: EventFieldsProps) => {
+export const EventFields = memo(({ control, event }: EventFieldsProps) => {
   const { t } = useTranslation(['events', 'common']);
   const suggestions = useEventSuggestions().data;
   const kindField = useController({ control, name: 'kind' }).field;
@@ -75,4 +76,4 @@ export const EventFields = ({ control, event }: EventFieldsProps) => {
       {kind === 'seizure' && <SeizureDetailsCard control={control} event={event} />}
     </>
   );
-};
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -14,7 +15,7 @@ const DURATION_WIDTH = 152;
 type EventTimeFieldsProps = { control: Control<EventFormValues>; timezone: string };
 
 /** The start and the duration, in one row while they fit. */
-export const EventTimeFields = ({ control, timezone }: EventTimeFieldsProps) => {
+export const EventTimeFields = memo(({ control, timezone }: EventTimeFieldsProps) => {
   const { t } = useTranslation('events');
   const { fontScale } = useWindowDimensions();
   const phoneTimezone = useNow().timezone;
@@ -43,7 +44,7 @@ export const EventTimeFields = ({ control, timezone }: EventTimeFieldsProps) => 
       />
     </WrapRow>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },

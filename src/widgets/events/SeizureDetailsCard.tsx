@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +14,7 @@ import { ListRow } from '../../shared/ui/ListRow';
 type SeizureDetailsCardProps = { control: Control<EventFormValues>; event: Draft<DiaryEvent> };
 
 /** The optional seizure fields, collapsed unless the event already uses one. */
-export const SeizureDetailsCard = ({ control, event }: SeizureDetailsCardProps) => {
+export const SeizureDetailsCard = memo(({ control, event }: SeizureDetailsCardProps) => {
   const { t } = useTranslation('events');
   const { errors } = useFormState({ control, name: 'seizureCount' });
   const [isOpen, setIsOpen] = useState(
@@ -49,7 +49,7 @@ export const SeizureDetailsCard = ({ control, event }: SeizureDetailsCardProps) 
       {isExpanded && <FormSwitchRow control={control} name="hasInjury" title={t('form.injury')} />}
     </ListCard>
   );
-};
+});
 
 const styles = StyleSheet.create({
   count: { paddingVertical: SPACING.md },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { QueryView } from '../../shared/ui/QueryView';
 
 type TreatmentCardProps = { control: Control<EventFormValues>; event: Draft<DiaryEvent> };
 
-export const TreatmentCard = ({ control, event }: TreatmentCardProps) => {
+export const TreatmentCard = memo(({ control, event }: TreatmentCardProps) => {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const treatment = useEventTreatment(event);
@@ -41,4 +42,4 @@ export const TreatmentCard = ({ control, event }: TreatmentCardProps) => {
       ))}
     </ListCard>
   );
-};
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -32,13 +32,23 @@ const NoMedications = ({ isFirst }: { isFirst: boolean }) => {
   );
 };
 
+/** A notice that comes or goes above the doses moves their buttons. */
+const LayoutTouchGuard = ({ children }: { children: ReactNode }) => {
+  const [layoutKey, setLayoutKey] = useState('');
+  return (
+    <View
+      style={useTouchGuard(layoutKey)}
+      onLayout={({ nativeEvent: { layout } }) => setLayoutKey(`${layout.y}:${layout.height}`)}
+    >
+      {children}
+    </View>
+  );
+};
+
 export const TodayDoses = () => {
   const { t } = useTranslation('doses');
   const clock = useNow();
   const query = useDoseRecords(getTodayRange(clock.today));
-  // A notice that comes or goes above the doses moves their buttons.
-  const [layoutKey, setLayoutKey] = useState('');
-  const guardStyle = useTouchGuard(layoutKey);
   const doses =
     query.isSuccess && !query.data.isRestoring
       ? listTodayDoses(query.data, clock.now, clock.timezone)
@@ -46,10 +56,7 @@ export const TodayDoses = () => {
   const progress = countTodayDoses(doses, clock);
 
   return (
-    <View
-      style={guardStyle}
-      onLayout={({ nativeEvent: { layout } }) => setLayoutKey(`${layout.y}:${layout.height}`)}
-    >
+    <LayoutTouchGuard>
       <Section
         title={t('today.title')}
         detail={progress.total > 0 ? t('today.progress', progress) : undefined}
@@ -72,6 +79,6 @@ export const TodayDoses = () => {
           }}
         </QueryView>
       </Section>
-    </View>
+    </LayoutTouchGuard>
   );
 };
