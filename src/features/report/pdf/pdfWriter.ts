@@ -118,8 +118,8 @@ export const createPdfWriter = async (files: FontFiles, paper: PaperSize): Promi
       for (const [weight, font] of Object.entries(fonts)) {
         node.setFontDictionary(PDFName.of(weight), font.ref);
       }
-      // `pushOperators` would defer the compression of every page to `save`, in one long task.
-      const stream = document.context.flateStream(drawShapes(shapes).join('\n'));
+      // Uncompressed, because without a JIT deflate takes as long as the rest of the report.
+      const stream = document.context.stream(drawShapes(shapes).join('\n'));
       node.addContentStream(document.context.register(stream));
     },
 
