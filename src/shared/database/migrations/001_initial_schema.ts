@@ -42,6 +42,7 @@ export const INITIAL_SCHEMA: readonly string[] = [
     deviceLabel TEXT
   )`,
   'CREATE INDEX events_by_start ON events (startedAt)',
+  'CREATE INDEX events_by_kind ON events (kind, startedAt)',
   "CREATE INDEX imported_events_by_start ON events (startedAt) WHERE source = 'import'",
   `CREATE TABLE check_ins (
     id TEXT PRIMARY KEY NOT NULL, updatedAt TEXT NOT NULL,
