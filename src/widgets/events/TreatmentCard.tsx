@@ -1,5 +1,5 @@
-import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
