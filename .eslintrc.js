@@ -46,9 +46,9 @@ module.exports = {
       {
         groups: [
           ['builtin', 'external'],
-          ['parent', 'sibling', 'index'],
+          'parent', ['sibling', 'index'],
         ],
-        'newlines-between': 'always',
+        'newlines-between': 'ignore',
         alphabetize: { order: 'asc', caseInsensitive: true },
       },
     ],

@@ -9,6 +9,8 @@ export type SqlJsDriver = SqlDriver & {
   flush(): boolean;
   /** Makes each matching statement throw, as a full disk or a damaged file would. */
   failStatements(pattern: RegExp | null): void;
+  /** Makes each matching statement never finish, so that a loading state stays on screen. */
+  stallStatements(pattern: RegExp): void;
 };
 
 type OpenFile = { database: Database; isInTransaction: boolean; hasChanged: boolean };
@@ -33,6 +35,7 @@ export const createSqlJsDriver = (
 ): SqlJsDriver => {
   const openFiles = new Map<string, OpenFile>();
   let failurePattern: RegExp | null = null;
+  let stallPattern: RegExp | null = null;
   let hasUnflushedRemoval = false;
 
   const flush = (): boolean => {
@@ -56,6 +59,9 @@ export const createSqlJsDriver = (
     openFiles.set(fileName, file);
     return {
       execute: async (sql, parameters = []) => {
+        if (stallPattern?.test(sql)) {
+          return new Promise(() => undefined);
+        }
         if (failurePattern?.test(sql)) {
           throw new Error('database or disk is full');
         }
@@ -89,6 +95,9 @@ export const createSqlJsDriver = (
         files.set(newFileName, bytes);
         await deleteDatabase(fileName);
       }
+    },
+    stallStatements: pattern => {
+      stallPattern = pattern;
     },
     failStatements: pattern => {
       failurePattern = pattern;

@@ -8,6 +8,7 @@ import { createSerialTask } from '../shared/lib/createSerialTask';
 import { logError } from '../shared/lib/logError';
 import type { Services } from '../shared/services/Services';
 import type { Unsubscribe } from '../shared/services/Unsubscribe';
+import { getOrCreate } from '../shared/lib/getOrCreate';
 
 type DeviceTasks = Record<'publishSnapshot' | 'syncDevices', () => Promise<void>>;
 
@@ -32,11 +33,7 @@ const createDeviceTasks = (services: Services, database: AccountDatabase): Devic
 
 const tasksByDatabase = new WeakMap<AccountDatabase, DeviceTasks>();
 
-const getDeviceTasks = (services: Services, database: AccountDatabase): DeviceTasks => {
-  const tasks = tasksByDatabase.get(database) ?? createDeviceTasks(services, database);
-  tasksByDatabase.set(database, tasks);
-  return tasks;
-};
+const getDeviceTasks = (services: Services, database: AccountDatabase): DeviceTasks => getOrCreate(tasksByDatabase, database, () => createDeviceTasks(services, database));
 
 /** Imports the widgets' and the watch's records, then updates the reminders and the snapshot. */
 export const syncDevices = (services: Services, database: AccountDatabase): Promise<void> =>

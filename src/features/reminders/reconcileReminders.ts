@@ -5,6 +5,7 @@ import { createSerialTask } from '../../shared/lib/createSerialTask';
 import type { Services } from '../../shared/services/Services';
 import { readClock } from '../../shared/services/useNow';
 import { openSessionStore } from '../../shared/session/sessionStore';
+import { getOrCreate } from '../../shared/lib/getOrCreate';
 
 export type ReminderServices = Pick<Services, 'clock' | 'notifier' | 'secretStore'>;
 
@@ -53,8 +54,6 @@ export const reconcileReminders = (
   database: AccountDatabase,
 ): Promise<void> => {
   const task =
-    tasksByDatabase.get(database) ??
-    createSerialTask(() => applyExpectedNotifications(services, database));
-  tasksByDatabase.set(database, task);
+getOrCreate(tasksByDatabase, database, () => createSerialTask(() => applyExpectedNotifications(services, database)));
   return task();
 };

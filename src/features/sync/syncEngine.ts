@@ -11,6 +11,7 @@ import { createSerialTask } from '../../shared/lib/createSerialTask';
 import { createStore, type Store } from '../../shared/lib/createStore';
 import { logError } from '../../shared/lib/logError';
 import type { Services } from '../../shared/services/Services';
+import { getOrCreate } from '../../shared/lib/getOrCreate';
 
 export type SyncServices = ApiServices & Pick<Services, 'clock' | 'networkMonitor'>;
 
@@ -115,8 +116,4 @@ const createSyncEngine = (services: SyncServices, database: AccountDatabase): Sy
 const engineCache = new WeakMap<AccountDatabase, SyncEngine>();
 
 /** Screens and background handlers share the one engine that this function caches. */
-export const getSyncEngine = (services: SyncServices, database: AccountDatabase): SyncEngine => {
-  const engine = engineCache.get(database) ?? createSyncEngine(services, database);
-  engineCache.set(database, engine);
-  return engine;
-};
+export const getSyncEngine = (services: SyncServices, database: AccountDatabase): SyncEngine => getOrCreate(engineCache, database, () => createSyncEngine(services, database));

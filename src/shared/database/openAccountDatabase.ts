@@ -3,17 +3,14 @@ import { migrateDatabase } from './migrateDatabase';
 import { createRandomId } from '../../domain/recordIds';
 import type { Services } from '../services/Services';
 import type { SqlDriver } from '../services/SqlDriver';
+import { getOrCreate } from '../lib/getOrCreate';
 
 type StorageServices = Pick<Services, 'secretStore' | 'sqlDriver'>;
 type DatabaseCache = Map<string, Promise<AccountDatabase>>;
 
 const cacheByDriver = new WeakMap<SqlDriver, DatabaseCache>();
 
-const getCache = (sqlDriver: SqlDriver): DatabaseCache => {
-  const cache = cacheByDriver.get(sqlDriver) ?? new Map();
-  cacheByDriver.set(sqlDriver, cache);
-  return cache;
-};
+const getCache = (sqlDriver: SqlDriver): DatabaseCache => getOrCreate(cacheByDriver, sqlDriver, () => new Map());
 
 const getFileName = (userId: string): string => `diary-${userId}.sqlite`;
 const getUnreadableFileName = (userId: string): string => `diary-${userId}.unreadable.sqlite`;
@@ -58,14 +55,11 @@ export const openAccountDatabase = (
   userId: string,
 ): Promise<AccountDatabase> => {
   const cache = getCache(services.sqlDriver);
-  const database =
-    cache.get(userId) ??
+  return getOrCreate(cache, userId, () =>
     connectDatabase(services, userId).catch(error => {
       cache.delete(userId);
       throw error;
-    });
-  cache.set(userId, database);
-  return database;
+}));
 };
 
 export const eraseAccountDatabase = async (

@@ -1,5 +1,6 @@
 import { createStore, type Store } from '../lib/createStore';
 import type { SecretStore } from '../services/SecretStore';
+import { getOrCreate } from '../lib/getOrCreate';
 
 export type Session = {
   userId: string;
@@ -56,13 +57,8 @@ const loadSessionStore = async (secretStore: SecretStore): Promise<SessionStore>
 };
 
 /** Screens and background handlers share the one store that this function caches. */
-export const openSessionStore = (secretStore: SecretStore): Promise<SessionStore> => {
-  const store =
-    storeCache.get(secretStore) ??
+export const openSessionStore = (secretStore: SecretStore): Promise<SessionStore> => getOrCreate(storeCache, secretStore, () =>
     loadSessionStore(secretStore).catch(error => {
       storeCache.delete(secretStore);
       throw error;
-    });
-  storeCache.set(secretStore, store);
-  return store;
-};
+}));

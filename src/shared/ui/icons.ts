@@ -22,7 +22,6 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
 import CloudUploadIcon from 'lucide-react-native/icons/cloud-upload';
 import DownloadIcon from 'lucide-react-native/icons/download';
-import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import EyeIcon from 'lucide-react-native/icons/eye';
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
@@ -45,7 +44,6 @@ import LockIcon from 'lucide-react-native/icons/lock';
 import LogOutIcon from 'lucide-react-native/icons/log-out';
 import MailIcon from 'lucide-react-native/icons/mail';
 import MessageSquareIcon from 'lucide-react-native/icons/message-square';
-import MinusIcon from 'lucide-react-native/icons/minus';
 import MoonIcon from 'lucide-react-native/icons/moon';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import PackageIcon from 'lucide-react-native/icons/package';
@@ -64,9 +62,7 @@ import ShieldIcon from 'lucide-react-native/icons/shield';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import SkipForwardIcon from 'lucide-react-native/icons/skip-forward';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
-import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import SquareIcon from 'lucide-react-native/icons/square';
-import StarIcon from 'lucide-react-native/icons/star';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import SunIcon from 'lucide-react-native/icons/sun';
 import SyringeIcon from 'lucide-react-native/icons/syringe';
@@ -112,7 +108,6 @@ export const ICONS = {
   'cloud-off': CloudOffIcon,
   'cloud-upload': CloudUploadIcon,
   download: DownloadIcon,
-  ellipsis: EllipsisIcon,
   'external-link': ExternalLinkIcon,
   eye: EyeIcon,
   'eye-off': EyeOffIcon,
@@ -135,7 +130,6 @@ export const ICONS = {
   'log-out': LogOutIcon,
   mail: MailIcon,
   'message-square': MessageSquareIcon,
-  minus: MinusIcon,
   moon: MoonIcon,
   'notebook-pen': NotebookPenIcon,
   package: PackageIcon,
@@ -154,9 +148,7 @@ export const ICONS = {
   'shield-check': ShieldCheckIcon,
   'skip-forward': SkipForwardIcon,
   smartphone: SmartphoneIcon,
-  sparkles: SparklesIcon,
   square: SquareIcon,
-  star: StarIcon,
   stethoscope: StethoscopeIcon,
   sun: SunIcon,
   syringe: SyringeIcon,

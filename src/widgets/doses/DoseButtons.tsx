@@ -1,6 +1,6 @@
 import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type DoseAnswer, hasFeeling } from '../../domain/doseAnswers';
 import { type Dose, isDoseOpen } from '../../domain/doses';
@@ -16,6 +16,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { useFontScale } from '../../shared/ui/useFontScale';
 
 const MIN_LOG_WIDTH = 56;
 
@@ -55,7 +56,7 @@ export const DoseButtons = ({
   onOpenFeeling,
 }: DoseButtonsProps) => {
   const { t } = useTranslation(['doses', 'common']);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const answerAction = useDatabaseAction(recordDoseAnswer);
   const undoAction = useDatabaseAction(applyLogChange);
   const [ownLogIds, setOwnLogIds] = useState<string[]>([]);

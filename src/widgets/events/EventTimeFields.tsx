@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { EventFormValues } from '../../features/events/eventForm';
 import { useNow } from '../../shared/services/useNow';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeFields';
 import { FormDurationField } from '../../shared/ui/fields/FormDurationField';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { useFontScale } from '../../shared/ui/useFontScale';
 
 /** Gives the minutes and the seconds a full touch target each, at the default text size. */
 const DURATION_WIDTH = 152;
@@ -17,7 +18,7 @@ type EventTimeFieldsProps = { control: Control<EventFormValues>; timezone: strin
 /** The start and the duration, in one row while they fit. */
 export const EventTimeFields = memo(({ control, timezone }: EventTimeFieldsProps) => {
   const { t } = useTranslation('events');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const phoneTimezone = useNow().timezone;
   const { field, fieldState } = useController({ control, name: 'startTime' });
 

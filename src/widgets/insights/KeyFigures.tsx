@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { Insights } from '../../domain/statistics/insights';
@@ -12,6 +12,7 @@ import { SPACING } from '../../shared/theme/metrics';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
+import { useFontScale } from '../../shared/ui/useFontScale';
 
 const RING_SIZE = 44;
 const RING_WIDTH = 6;
@@ -46,7 +47,7 @@ type TileProps = { label: string; value: string; leading?: ReactNode };
 
 const Tile = ({ label, value, leading }: TileProps) => {
   const { t } = useTranslation('insights');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View
       accessible

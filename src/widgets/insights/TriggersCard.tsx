@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ExpandableList } from './ExpandableList';
 import { InsightCard } from './InsightCard';
@@ -14,6 +14,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Divider } from '../../shared/ui/Card';
 import { ProgressBar } from '../../shared/ui/ProgressBar';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { useFontScale } from '../../shared/ui/useFontScale';
 
 const COLLAPSED_TRIGGER_COUNT = 3;
 const LABEL_WIDTH = 52;
@@ -23,7 +24,7 @@ type DayGroupRowProps = { label: string; group: DayGroup; color: ColorName };
 
 const DayGroupRow = ({ label, group, color }: DayGroupRowProps) => {
   const { t } = useTranslation('insights');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <WrapRow style={styles.groupRow}>
       <View style={{ minWidth: LABEL_WIDTH * fontScale }}>

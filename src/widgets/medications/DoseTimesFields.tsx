@@ -1,6 +1,6 @@
 import { Controller, useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../../domain/limits';
 import { createTimeValues, type TimeValues } from '../../features/medications/doseTimesForm';
@@ -11,6 +11,7 @@ import { TimeField } from '../../shared/ui/fields/DateTimeFields';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { IconButton } from '../../shared/ui/IconButton';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { useFontScale } from '../../shared/ui/useFontScale';
 
 const MIN_FIELD_WIDTH = 124;
 
@@ -23,7 +24,7 @@ type DoseTimesFieldsProps = {
 /** Edits the `times` of the surrounding form. */
 export const DoseTimesFields = ({ unitLabel, defaultAmount }: DoseTimesFieldsProps) => {
   const { t } = useTranslation('medications');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { control, getValues } = useFormContext<{ times: TimeValues[] }>();
   const { fields, append, remove } = useFieldArray({ control, name: 'times' });
   const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }];

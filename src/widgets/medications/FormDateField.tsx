@@ -1,8 +1,9 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { MedicationValues } from '../../features/medications/medicationForm';
 import { DateField } from '../../shared/ui/fields/DateTimeFields';
+import { useFontScale } from '../../shared/ui/useFontScale';
 
 const MIN_FIELD_WIDTH = 160;
 
@@ -15,7 +16,7 @@ type FormDateFieldProps = {
 
 /** A date of the surrounding medication form, sized to share a `WrapRow`. */
 export const FormDateField = ({ name, label, placeholder }: FormDateFieldProps) => {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { field, fieldState } = useController<MedicationValues, typeof name>({ name });
   return (
     <DateField

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsBadgeVisible } from './useIsBadgeVisible';
 import type { Medication } from '../../domain/records';
@@ -7,6 +7,7 @@ import { SPACING } from '../../shared/theme/metrics';
 import { MedicationBadge } from '../../shared/ui/Badge';
 import { ListRow } from '../../shared/ui/ListRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { useFontScale } from '../../shared/ui/useFontScale';
 
 const MIN_ROW_WIDTH = 200;
 
@@ -20,7 +21,7 @@ type MedicationRowProps = {
 };
 
 export const MedicationRow = ({ medication, button, ...row }: MedicationRowProps) => {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isBadgeVisible = useIsBadgeVisible();
   return (
     <WrapRow style={styles.container}>

@@ -1,6 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MILLILITRE_UNIT, readAmount } from '../../domain/amounts';
 import { MEDICATION_CATEGORIES } from '../../domain/records';
@@ -16,6 +16,7 @@ import { SelectField } from '../../shared/ui/fields/SelectField';
 import { TextField } from '../../shared/ui/fields/TextField';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { useFontScale } from '../../shared/ui/useFontScale';
 
 const UNITS = [...MASS_UNITS, MILLILITRE_UNIT, 'IU', ...COUNTED_UNITS];
 const MIN_FIELD_WIDTH = 120;
@@ -25,7 +26,7 @@ type ProductFieldsProps = { isNew: boolean; isUnitFixed: boolean };
 
 export const ProductFields = ({ isNew, isUnitFixed }: ProductFieldsProps) => {
   const { t } = useTranslation(['medications', 'common']);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { control, formState, setValue, setFocus } = useFormContext<MedicationValues>();
   const [name, category, unit, strengthText, concentrationText] = useWatch({
     control,

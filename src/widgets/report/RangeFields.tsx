@@ -1,6 +1,6 @@
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getRangeEndingOn } from '../../domain/dates';
 import { PRESET_DAY_COUNTS, type ReportValues } from '../../features/report/reportForm';
@@ -11,6 +11,7 @@ import { Chip } from '../../shared/ui/Chip';
 import { DateField } from '../../shared/ui/fields/DateTimeFields';
 import { Section } from '../../shared/ui/Section';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { useFontScale } from '../../shared/ui/useFontScale';
 
 const MIN_FIELD_WIDTH = 160;
 
@@ -19,7 +20,7 @@ type RangeDateFieldProps = RangeFieldsProps & { name: 'from' | 'to' };
 
 const RangeDateField = ({ control, name }: RangeDateFieldProps) => {
   const { t } = useTranslation('report');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { field, fieldState } = useController({ control, name, rules: { deps: ['from', 'to'] } });
   return (
     <DateField
