@@ -33,6 +33,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  globals: { globalThis: 'readonly' },
   ignorePatterns: ['/android/', '/ios/', '/server/', '/dist/', '*.generated.ts'],
   settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
   rules: {
@@ -44,10 +45,7 @@ module.exports = {
     'import/order': [
       'error',
       {
-        groups: [
-          ['builtin', 'external'],
-          'parent', ['sibling', 'index'],
-        ],
+        groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
         'newlines-between': 'ignore',
         alphabetize: { order: 'asc', caseInsensitive: true },
       },

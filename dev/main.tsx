@@ -5,6 +5,8 @@ import './browser/patchReactNativeWeb';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../App';
+import { initializeLocalization } from '../src/shared/localization/initializeLocalization';
+import type { PlatformComponents } from '../src/shared/services/PlatformComponents';
 import { createPreviewServices, type PreviewServices } from './browser/createPreviewServices';
 import { applyTextScale } from './browser/textScale';
 import { FakeDateTimePicker } from './components/FakeDateTimePicker';
@@ -12,8 +14,6 @@ import { FakePdfPreview } from './components/FakePdfPreview';
 import { FakeWebPage } from './components/FakeWebPage';
 import type { SampleName } from './demo/sampleDiaries';
 import { Panel } from './panel/Panel';
-import { initializeLocalization } from '../src/shared/localization/initializeLocalization';
-import type { PlatformComponents } from '../src/shared/services/PlatformComponents';
 
 declare global {
   interface Window {

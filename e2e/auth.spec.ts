@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { listMail } from '../dev/scripts/serverClient';
 import {
   expectToday,
   openProfileRow,
@@ -14,7 +15,6 @@ import {
 import { createEmailAddress, expect, test } from './support/fixtures';
 import { expectText, fillField, openTab, pressButton, setOnline } from './support/phone';
 import { SERVER_URLS } from './support/stack';
-import { listMail } from '../dev/scripts/serverClient';
 
 const NEW_PASSWORD = 'a brand new password';
 

@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support/fixtures';
-import { expectText, fillField, getVisibleText, pressButton, setTime } from './support/phone';
 import {
   buildDoseLog,
   buildEvent,
@@ -9,6 +7,8 @@ import {
   buildSlot,
   parseLocalTime,
 } from '../test/builders';
+import { expect, test } from './support/fixtures';
+import { expectText, fillField, getVisibleText, pressButton, setTime } from './support/phone';
 
 const medication = buildMedication();
 const slot = buildSlot(medication, { startDate: '2027-01-10' });

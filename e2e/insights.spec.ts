@@ -1,8 +1,8 @@
-import { expect, test } from './support/fixtures';
-import { advanceTime, DEFAULT_TIME, expectText, openTab } from './support/phone';
 import { DAY_MS, listDates, toInstant } from '../src/domain/dates';
 import { buildDoseLog, buildEvent, buildPlan } from '../test/builders';
 import { buildSeizure } from '../test/buildPeriod';
+import { expect, test } from './support/fixtures';
+import { advanceTime, DEFAULT_TIME, expectText, openTab } from './support/phone';
 
 const LOCK_TITLE = 'Keep logging — insights unlock after 7 days';
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { buildDoseLog, buildMedication, buildSlot, parseLocalTime } from '../test/builders';
 import { expect, test } from './support/fixtures';
 import {
   expectText,
@@ -12,7 +13,6 @@ import {
   setTime,
   setTimezone,
 } from './support/phone';
-import { buildDoseLog, buildMedication, buildSlot, parseLocalTime } from '../test/builders';
 
 const TRAVEL_TITLE = 'You’re in a different time zone';
 

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { buildSeizure } from '../test/buildPeriod';
+import { extractPdfPages } from '../test/reportDiary';
 import { expect, test } from './support/fixtures';
 import { expectText, openSample, pickValue, pressButton, readSharedFile } from './support/phone';
 import { openReportForm, openReportPreview } from './support/report';
-import { buildSeizure } from '../test/buildPeriod';
-import { extractPdfPages } from '../test/reportDiary';
 
 const shareReport = async (page: Page) => {
   await openReportPreview(page);

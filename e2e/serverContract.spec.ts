@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 import type { AxiosInstance } from 'axios';
 
-import { FLASK_TARGET } from './support/flaskTarget';
 import { createRandomId } from '../src/domain/recordIds';
 import { SYNCED_TABLES } from '../src/domain/records';
 import { buildEvent } from '../test/builders';
 import { createStandInTarget, signUp } from '../test/serverTarget';
 import { createRecordPool } from '../test/simulation/recordPool';
+import { FLASK_TARGET } from './support/flaskTarget';
 
 // What the app relies on, checked on both servers so that the stand-in cannot drift from Flask.
 

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import type { Credentials, ServerAccount } from '../dev/scripts/serverClient';
+import { HOUR_MS } from '../src/domain/dates';
+import { buildPlan } from '../test/builders';
 import { expectToday, openProfileRow } from './support/account';
 import { createAccount, expect, test } from './support/fixtures';
 import {
@@ -10,9 +13,6 @@ import {
   restartApp,
   setOnline,
 } from './support/phone';
-import type { Credentials, ServerAccount } from '../dev/scripts/serverClient';
-import { HOUR_MS } from '../src/domain/dates';
-import { buildPlan } from '../test/builders';
 
 const BANNER = 'Offline — changes will sync';
 const DOSE_NAME = 'Lamotrigine, 20:30';

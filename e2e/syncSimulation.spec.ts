@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
-import { FLASK_TARGET } from './support/flaskTarget';
 import { runSimulation } from '../test/simulation/runSimulation';
+import { FLASK_TARGET } from './support/flaskTarget';
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEEDS ?? 3);
 

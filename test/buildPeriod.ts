@@ -1,4 +1,3 @@
-import { buildEvent, buildProfile, parseLocalTime } from './builders';
 import { toInstant } from '../src/domain/dates';
 import type { DiaryEvent } from '../src/domain/records';
 import {
@@ -6,6 +5,7 @@ import {
   type PeriodRecords,
   type SeizureTally,
 } from '../src/domain/statistics/period';
+import { buildEvent, buildProfile, parseLocalTime } from './builders';
 
 /** A seizure at a wall-clock time such as `2027-01-10 08:00`. */
 export const buildSeizure = (localTime: string, fields: Partial<DiaryEvent> = {}) =>

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import snapshot from './fixtures/deviceBridge/snapshot.json';
 import type { DeviceSnapshot } from '../src/domain/deviceFormats';
+import snapshot from './fixtures/deviceBridge/snapshot.json';
 
 export const FIXTURE_SNAPSHOT = snapshot as DeviceSnapshot;
 

@@ -1,6 +1,6 @@
-import { buildMedication } from './builders';
 import type { AccountDatabase } from '../src/shared/database/accountDatabase';
 import { doseLogs, events } from '../src/shared/database/schema';
+import { buildMedication } from './builders';
 
 export const MIDAZOLAM = buildMedication({
   name: 'Midazolam',

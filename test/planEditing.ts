@@ -1,10 +1,10 @@
-import { buildDoseLog, parseLocalTime, TIMEZONE } from './builders';
 import { type Dose, listDoses } from '../src/domain/doses';
 import type { EditContext } from '../src/domain/planEdits/editContext';
 import { applyMedicationEdit, type MedicationEdit } from '../src/domain/planEdits/medicationEdits';
 import { createRandomId } from '../src/domain/recordIds';
 import type { DoseLog, Plan } from '../src/domain/records';
 import { getTimeOfDay } from '../src/domain/timezones';
+import { buildDoseLog, parseLocalTime, TIMEZONE } from './builders';
 
 // A `day` is a day of January 2027, and a `moment` is such a day with a London time: '10 08:30'.
 

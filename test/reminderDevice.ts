@@ -1,9 +1,9 @@
-import { parseLocalTime } from './builders';
-import { createTestDevice } from './testDevice';
 import type { DiaryRecords } from '../dev/demo/storeDiary';
 import type { Plan } from '../src/domain/records';
 import { reconcileReminders } from '../src/features/reminders/reconcileReminders';
 import { readDoses } from '../src/shared/database/diaryQueries';
+import { parseLocalTime } from './builders';
+import { createTestDevice } from './testDevice';
 
 /** A phone with `plan` whose reminders were reconciled at 07:00 on 10 January 2027. */
 export const createReminderDevice = async (plan: Plan, records: Partial<DiaryRecords> = {}) => {

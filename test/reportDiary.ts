@@ -1,13 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-import { createTestDevice } from './testDevice';
 import type { DiaryRecords } from '../dev/demo/storeDiary';
 import { getRangeEndingOn } from '../src/domain/dates';
 import type { DateRange } from '../src/domain/records';
 import { readReportData } from '../src/features/report/readReportData';
 import { DEFAULT_SECTIONS, type ReportSections } from '../src/features/report/reportOptions';
 import { readClock } from '../src/shared/services/useNow';
+import { createTestDevice } from './testDevice';
 
 export type TestReportOptions = {
   now?: number;

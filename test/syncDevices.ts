@@ -1,5 +1,3 @@
-import { buildProfile, parseLocalTime } from './builders';
-import { createTestServices } from './testDevice';
 import { type DiaryRecords, storeDiary } from '../dev/demo/storeDiary';
 import { createInMemoryServer } from '../dev/server/createInMemoryServer';
 import { seedAccount } from '../dev/server/seedServer';
@@ -11,6 +9,8 @@ import { getSyncEngine } from '../src/features/sync/syncEngine';
 import { deleteRecords, saveRecords } from '../src/shared/database/localWrites';
 import { readRecord } from '../src/shared/database/recordRows';
 import { createStore } from '../src/shared/lib/createStore';
+import { buildProfile, parseLocalTime } from './builders';
+import { createTestServices } from './testDevice';
 
 export const SERVER_TIME = parseLocalTime('2027-01-10 12:00');
 

@@ -1,12 +1,12 @@
 import initSqlJs from 'sql.js';
 
-import { buildProfile, parseLocalTime, TIMEZONE } from './builders';
 import type { DiaryRecords } from '../dev/demo/storeDiary';
 import { createInMemoryServer } from '../dev/server/createInMemoryServer';
 import { storeSyncedDiary } from '../dev/server/seedServer';
 import { createStandIns } from '../dev/standIns/createStandIns';
 import { createSqlJsDriver } from '../dev/standIns/sqlJsDriver';
 import { createHttpClient } from '../src/shared/api/createHttpClient';
+import { buildProfile, parseLocalTime, TIMEZONE } from './builders';
 
 type DeviceOptions = { now?: number; timezone?: string };
 

@@ -1,6 +1,3 @@
-import { generatePlan, getDoseChangeDate } from './generatePlan';
-import { createRandom, type Random } from './random';
-import type { DiaryRecords } from './storeDiary';
 import { getRangeEndingOn, listDates, MINUTE_MS, toInstant, toTime } from '../../src/domain/dates';
 import { createScheduledLogDraft, createUnscheduledLogDraft } from '../../src/domain/doseLogDrafts';
 import { createEventDraft } from '../../src/domain/eventDrafts';
@@ -8,6 +5,9 @@ import { deriveCheckInId, deriveEmergencyDoseId } from '../../src/domain/recordI
 import type { CheckIn, DiaryEvent, DoseLog, Medication } from '../../src/domain/records';
 import { listScheduledDoses, type ScheduledDose } from '../../src/domain/schedule';
 import { getLocalDate, resolveWallClock } from '../../src/domain/timezones';
+import { generatePlan, getDoseChangeDate } from './generatePlan';
+import { createRandom, type Random } from './random';
+import type { DiaryRecords } from './storeDiary';
 
 export type DiaryOptions = {
   userId: string;

@@ -1,8 +1,8 @@
-import type { Random } from './random';
 import { addDays, ALL_WEEKDAYS, countDates, DAY_MS, toInstant } from '../../src/domain/dates';
 import { deriveSlotId } from '../../src/domain/recordIds';
 import type { DateRange, Medication, Plan, ScheduleSlot } from '../../src/domain/records';
 import { resolveWallClock } from '../../src/domain/timezones';
+import type { Random } from './random';
 
 /** The date on which the lamotrigine dose rises and the seizures become less frequent. */
 export const getDoseChangeDate = (range: DateRange): string =>

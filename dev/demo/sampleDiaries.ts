@@ -1,7 +1,7 @@
-import { type DiaryOptions, generateDiary } from './generateDiary';
-import type { DiaryRecords } from './storeDiary';
 import { toInstant } from '../../src/domain/dates';
 import { LIMITS } from '../../src/domain/limits';
+import { type DiaryOptions, generateDiary } from './generateDiary';
+import type { DiaryRecords } from './storeDiary';
 
 export type DiaryOwner = Pick<DiaryOptions, 'userId' | 'email' | 'now' | 'timezone'>;
 

@@ -1,9 +1,9 @@
-import { PanelSection, type SectionProps, useStoreValue } from './PanelSection';
 import { addDays } from '../../src/domain/dates';
 import { resolveWallClock } from '../../src/domain/timezones';
 import { formatDateTime } from '../../src/shared/localization/formatDates';
 import type { HealthAccess } from '../../src/shared/services/HealthStore';
 import { readClock } from '../../src/shared/services/useNow';
+import { PanelSection, type SectionProps, useStoreValue } from './PanelSection';
 
 const ACCESS_VALUES: HealthAccess[] = ['granted', 'denied', 'unsupported'];
 

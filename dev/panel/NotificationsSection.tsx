@@ -1,9 +1,9 @@
 import i18next from 'i18next';
 
-import { PanelSection, type SectionProps, useStoreValue } from './PanelSection';
 import { formatDateTime } from '../../src/shared/localization/formatDates';
 import type { NotificationPermission } from '../../src/shared/services/Notifier';
 import { readClock } from '../../src/shared/services/useNow';
+import { PanelSection, type SectionProps, useStoreValue } from './PanelSection';
 
 const PERMISSIONS: NotificationPermission[] = ['granted', 'denied', 'undetermined'];
 

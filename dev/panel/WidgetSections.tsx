@@ -1,12 +1,12 @@
 import { type ReactNode, useEffect, useReducer } from 'react';
 
-import { PanelSection, type SectionProps, useStoreValue } from './PanelSection';
 import { toTime } from '../../src/domain/dates';
 import { formatDateTime, formatTime } from '../../src/shared/localization/formatDates';
 import { joinDetails } from '../../src/shared/localization/formatValues';
 import type { WatchStatus } from '../../src/shared/services/DeviceBridge';
 import { readClock } from '../../src/shared/services/useNow';
 import { getOverview } from '../standIns/widgetRules';
+import { PanelSection, type SectionProps, useStoreValue } from './PanelSection';
 
 const WATCH_STATUSES: WatchStatus[] = ['ready', 'app_not_installed', 'not_paired', 'unsupported'];
 

@@ -1,3 +1,6 @@
+import { toInstant } from '../../src/domain/dates';
+import { createRandomId } from '../../src/domain/recordIds';
+import { buildProfile } from '../../test/builders';
 import {
   createErrorResponse,
   createResponse,
@@ -17,9 +20,6 @@ import {
   type ServerState,
   storeRecord,
 } from './serverState';
-import { toInstant } from '../../src/domain/dates';
-import { createRandomId } from '../../src/domain/recordIds';
-import { buildProfile } from '../../test/builders';
 
 const INVALID_CODE = createErrorResponse(401, 'invalid_code');
 

@@ -5,12 +5,12 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
+import type { LiveUpdates } from '../../src/shared/services/LiveUpdates';
 import { ACCOUNT_ROUTES } from './accountRoutes';
 import { CONTENT_ROUTES } from './contentRoutes';
 import { NOT_FOUND, type Routes, type ServerResponse } from './routing';
 import type { Schemas, ServerState } from './serverState';
 import { SYNC_ROUTES } from './syncRoutes';
-import type { LiveUpdates } from '../../src/shared/services/LiveUpdates';
 
 export type InMemoryServer = {
   state: ServerState;

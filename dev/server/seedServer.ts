@@ -1,11 +1,11 @@
-import type { InMemoryServer } from './createInMemoryServer';
-import { type Account, createAccount, createSession, storeRecord } from './serverState';
-import { getCursors } from './syncRoutes';
 import { type Profile, SYNCED_TABLES } from '../../src/domain/records';
 import { writeCursor } from '../../src/features/sync/syncStates';
 import type { AccountDatabase } from '../../src/shared/database/accountDatabase';
 import type { Services } from '../../src/shared/services/Services';
 import { type DiaryRecords, storeDiary } from '../demo/storeDiary';
+import type { InMemoryServer } from './createInMemoryServer';
+import { type Account, createAccount, createSession, storeRecord } from './serverState';
+import { getCursors } from './syncRoutes';
 
 type Diary = Partial<DiaryRecords> & { profiles: Profile[] };
 

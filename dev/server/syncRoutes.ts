@@ -1,7 +1,7 @@
-import { createResponse, requireSession, type Routes } from './routing';
-import { type Account, listSessions, type ServerState, storeRecord } from './serverState';
 import { SYNCED_TABLES, type SyncedTable } from '../../src/domain/records';
 import type { PushResult, ServerStatus, WireRecord } from '../../src/features/sync/wireTypes';
+import { createResponse, requireSession, type Routes } from './routing';
+import { type Account, listSessions, type ServerState, storeRecord } from './serverState';
 
 const PAGE_SIZE = 500;
 

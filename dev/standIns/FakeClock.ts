@@ -1,5 +1,5 @@
-import { createPersistedStore, type StandInStorage } from './createPersistedStore';
 import type { Clock } from '../../src/shared/services/Clock';
+import { createPersistedStore, type StandInStorage } from './createPersistedStore';
 
 export type SystemClock = { getSystemTime(): number; getSystemTimezone(): string };
 

@@ -1,8 +1,8 @@
-import { createStandIns } from './createStandIns';
-import { getOverview } from './widgetRules';
 import { readClock } from '../../src/shared/services/useNow';
 import { FIXTURE_SNAPSHOT, readQueueFixtures } from '../../test/deviceFixtures';
 import displayCases from '../../test/fixtures/deviceBridge/displayCases.json';
+import { createStandIns } from './createStandIns';
+import { getOverview } from './widgetRules';
 
 test.each(displayCases)('$name', ({ timezone, queueFiles, taps, now, expected }) => {
   const { clock, deviceBridge } = createStandIns({

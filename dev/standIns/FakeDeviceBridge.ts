@@ -1,5 +1,3 @@
-import { createPersistedStore, type StandInStorage } from './createPersistedStore';
-import { isDoubleTap, isMarkable, type MergedSnapshot, mergeQueue } from './widgetRules';
 import { SECOND_MS, toInstant, toTime } from '../../src/domain/dates';
 import {
   DEVICE_FORMAT_VERSION,
@@ -15,6 +13,8 @@ import { createStore, type Store } from '../../src/shared/lib/createStore';
 import type { Clock } from '../../src/shared/services/Clock';
 import type { DeviceBridge, QueueFile, WatchStatus } from '../../src/shared/services/DeviceBridge';
 import type { Notifier } from '../../src/shared/services/Notifier';
+import { createPersistedStore, type StandInStorage } from './createPersistedStore';
+import { isDoubleTap, isMarkable, type MergedSnapshot, mergeQueue } from './widgetRules';
 
 type EventEntry = Extract<QueueEntry, { table: 'events' }>;
 

@@ -1,5 +1,5 @@
-import { createPersistedStore, type StandInStorage } from './createPersistedStore';
 import type { NetworkMonitor } from '../../src/shared/services/NetworkMonitor';
+import { createPersistedStore, type StandInStorage } from './createPersistedStore';
 
 export type FakeNetworkMonitor = NetworkMonitor & { setOnline(isOnline: boolean): void };
 

@@ -1,5 +1,3 @@
-import { createPersistedStore, type StandInStorage } from './createPersistedStore';
-import type { FakeClock } from './FakeClock';
 import { sortBy } from '../../src/domain/collections';
 import type { Store } from '../../src/shared/lib/createStore';
 import type {
@@ -9,6 +7,8 @@ import type {
   Notifier,
   ScheduledNotification,
 } from '../../src/shared/services/Notifier';
+import { createPersistedStore, type StandInStorage } from './createPersistedStore';
+import type { FakeClock } from './FakeClock';
 
 export type FakeNotifierState = {
   permission: NotificationPermission;

@@ -1,5 +1,5 @@
-import { createPersistedStore, type StandInStorage } from './createPersistedStore';
 import type { SecretStore } from '../../src/shared/services/SecretStore';
+import { createPersistedStore, type StandInStorage } from './createPersistedStore';
 
 export const createInMemorySecretStore = (storage?: StandInStorage): SecretStore => {
   const secrets = createPersistedStore<Record<string, string | undefined>>(storage, 'secrets', {});

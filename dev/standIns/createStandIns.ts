@@ -1,3 +1,6 @@
+import type { RegionSettings } from '../../src/shared/services/DeviceInfo';
+import type { LiveUpdates } from '../../src/shared/services/LiveUpdates';
+import { createFakeHealthStore } from '../../test/FakeHealthStore';
 import type { StandInStorage } from './createPersistedStore';
 import { createFakeClock, type SystemClock } from './FakeClock';
 import { createFakeDeviceBridge } from './FakeDeviceBridge';
@@ -8,9 +11,6 @@ import { createFakeNotifier } from './FakeNotifier';
 import { createFakeShareSheet } from './FakeShareSheet';
 import { createInMemoryFileStore } from './InMemoryFileStore';
 import { createInMemorySecretStore } from './InMemorySecretStore';
-import type { RegionSettings } from '../../src/shared/services/DeviceInfo';
-import type { LiveUpdates } from '../../src/shared/services/LiveUpdates';
-import { createFakeHealthStore } from '../../test/FakeHealthStore';
 
 const SILENT_LIVE_UPDATES: LiveUpdates = { connect: () => () => undefined };
 

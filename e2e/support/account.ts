@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
+import { type Credentials, receiveCode } from '../../dev/scripts/serverClient';
 import { fillField, openTab, pressButton } from './phone';
 import { SERVER_URLS } from './stack';
-import { type Credentials, receiveCode } from '../../dev/scripts/serverClient';
 
 export const expectToday = (page: Page) =>
   expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openTab } from './phone';
 import type { HealthAccess } from '../../src/shared/services/HealthStore';
 import { parseLocalTime } from '../../test/builders';
+import { openTab } from './phone';
 
 export const getHealthToggle = (page: Page) =>
   page.getByRole('switch', { name: 'Sync with health app' });

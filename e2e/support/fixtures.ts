@@ -32,7 +32,6 @@ export const createAccount = async (): Promise<ServerAccount> => {
 };
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
   account: async ({}, use) => use(await createAccount()),
 
   openPhone: async ({ browser }, use) => {

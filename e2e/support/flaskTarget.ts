@@ -1,7 +1,7 @@
-import { SERVER_URLS } from './stack';
 import { receiveCode } from '../../dev/scripts/serverClient';
 import { createHttpClient } from '../../src/shared/api/createHttpClient';
 import type { ServerTarget } from '../../test/serverTarget';
+import { SERVER_URLS } from './stack';
 
 const createClient = () => createHttpClient(SERVER_URLS.apiUrl);
 

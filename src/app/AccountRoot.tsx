@@ -1,13 +1,6 @@
 import { useCallback } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
-import { openLocalAccount } from './localAccount';
-import { AppStack } from './navigation/AppStack';
-import { AuthStack } from './navigation/AuthStack';
-import { OpenGate } from './OpenGate';
-import { QueryProvider } from './QueryProvider';
-import { UiProviders } from './UiProviders';
-import { useAccountReactions } from './useAccountReactions';
 import { SyncProvider } from '../features/sync/SyncProvider';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { RecoveryScreen } from '../screens/startup/RecoveryScreen';
@@ -17,8 +10,21 @@ import { IS_ONBOARDING_PENDING, THEME_PREFERENCE } from '../shared/database/shar
 import { logError } from '../shared/lib/logError';
 import { useServices } from '../shared/services/servicesContext';
 import type { Session } from '../shared/session/sessionStore';
+import { openLocalAccount } from './localAccount';
+import { AppStack } from './navigation/AppStack';
+import { AuthStack } from './navigation/AuthStack';
+import { OpenGate } from './OpenGate';
+import { QueryProvider } from './QueryProvider';
+import { UiProviders } from './UiProviders';
+import { useAccountReactions } from './useAccountReactions';
 
 type AccountRootProps = { session: Session };
+
+const Recovery = ({ resetErrorBoundary }: FallbackProps) => (
+  <UiProviders themePreference={useSetting(THEME_PREFERENCE) ?? 'system'}>
+    <RecoveryScreen onRestart={resetErrorBoundary} />
+  </UiProviders>
+);
 
 const AccountScreens = ({ session }: AccountRootProps) => {
   const themePreference = useSetting(THEME_PREFERENCE);
@@ -33,11 +39,7 @@ const AccountScreens = ({ session }: AccountRootProps) => {
     <ErrorBoundary
       key={String(isSignedIn)}
       onError={error => logError('rendering', error)}
-      fallbackRender={({ resetErrorBoundary }) => (
-        <UiProviders themePreference={themePreference}>
-          <RecoveryScreen onRestart={resetErrorBoundary} />
-        </UiProviders>
-      )}
+      FallbackComponent={Recovery}
     >
       <UiProviders themePreference={themePreference}>
         {!isSignedIn && <AuthStack />}

@@ -1,15 +1,15 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { logError } from '../shared/lib/logError';
+import { useServices } from '../shared/services/servicesContext';
+import { SessionStoreProvider, useSession } from '../shared/session/sessionContext';
+import { openSessionStore, type Session } from '../shared/session/sessionStore';
 import { AccountRoot } from './AccountRoot';
 import { clearAccountTraces, eraseLocalAccount } from './localAccount';
 import { AuthStack } from './navigation/AuthStack';
 import { OpenGate } from './OpenGate';
 import { QueryProvider } from './QueryProvider';
 import { UiProviders } from './UiProviders';
-import { logError } from '../shared/lib/logError';
-import { useServices } from '../shared/services/servicesContext';
-import { SessionStoreProvider, useSession } from '../shared/session/sessionContext';
-import { openSessionStore, type Session } from '../shared/session/sessionStore';
 
 const SignedOutRoot = ({ isAccountDeleted }: { isAccountDeleted: boolean }) => (
   <QueryProvider>

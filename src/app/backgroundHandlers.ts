@@ -1,4 +1,3 @@
-import { syncDevices } from './deviceSync';
 import { importQueue } from '../features/deviceBridge/importQueue';
 import { handleNotificationAction } from '../features/reminders/handleNotificationAction';
 import { syncInBackground } from '../features/sync/syncInBackground';
@@ -7,6 +6,7 @@ import { openAccountDatabase } from '../shared/database/openAccountDatabase';
 import { logError } from '../shared/lib/logError';
 import type { Services } from '../shared/services/Services';
 import { openSessionStore } from '../shared/session/sessionStore';
+import { syncDevices } from './deviceSync';
 
 type AccountTask = (services: Services, database: AccountDatabase) => Promise<unknown>;
 

@@ -1,14 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { registerBackgroundHandlers } from './backgroundHandlers';
-import { startDeviceSync, syncDevices } from './deviceSync';
-import { clearAccountTraces, eraseLocalAccount, openLocalAccount } from './localAccount';
 import { buildEvent, buildPlan, USER_ID } from '../../test/builders';
 import { createReminderDevice } from '../../test/reminderDevice';
 import { getDoseKey } from '../domain/schedule';
 import { saveRecords } from '../shared/database/localWrites';
 import { events } from '../shared/database/schema';
 import { openSessionStore } from '../shared/session/sessionStore';
+import { registerBackgroundHandlers } from './backgroundHandlers';
+import { startDeviceSync, syncDevices } from './deviceSync';
+import { clearAccountTraces, eraseLocalAccount, openLocalAccount } from './localAccount';
 
 const PLAN = buildPlan({ timeOfDay: '08:00' });
 const DOSE_KEY = getDoseKey(PLAN.slots[0].seriesId, '2027-01-10');

@@ -5,10 +5,10 @@ import { isActiveAccount, reconcileReminders } from '../features/reminders/recon
 import { startReminders } from '../features/reminders/startReminders';
 import { type AccountDatabase, watchTables } from '../shared/database/accountDatabase';
 import { createSerialTask } from '../shared/lib/createSerialTask';
+import { getOrCreate } from '../shared/lib/getOrCreate';
 import { logError } from '../shared/lib/logError';
 import type { Services } from '../shared/services/Services';
 import type { Unsubscribe } from '../shared/services/Unsubscribe';
-import { getOrCreate } from '../shared/lib/getOrCreate';
 
 type DeviceTasks = Record<'publishSnapshot' | 'syncDevices', () => Promise<void>>;
 
@@ -33,7 +33,8 @@ const createDeviceTasks = (services: Services, database: AccountDatabase): Devic
 
 const tasksByDatabase = new WeakMap<AccountDatabase, DeviceTasks>();
 
-const getDeviceTasks = (services: Services, database: AccountDatabase): DeviceTasks => getOrCreate(tasksByDatabase, database, () => createDeviceTasks(services, database));
+const getDeviceTasks = (services: Services, database: AccountDatabase): DeviceTasks =>
+  getOrCreate(tasksByDatabase, database, () => createDeviceTasks(services, database));
 
 /** Imports the widgets' and the watch's records, then updates the reminders and the snapshot. */
 export const syncDevices = (services: Services, database: AccountDatabase): Promise<void> =>

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
-import { startDeviceSync } from './deviceSync';
 import { startHealthSync } from '../features/health/reconcileSamples';
 import { startFeedbackDelivery } from '../features/profile/feedbackDelivery';
 import { startTimerAlert } from '../features/seizureTimer/timerAlert';
 import { useDatabase } from '../shared/database/databaseHooks';
 import { logError } from '../shared/lib/logError';
 import { useServices } from '../shared/services/servicesContext';
+import { startDeviceSync } from './deviceSync';
 
 /** Starts the work that follows changes to the diary. It goes on after a 401. */
 export const useAccountReactions = (): void => {

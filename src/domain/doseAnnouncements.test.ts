@@ -1,6 +1,6 @@
+import { buildPlan, buildSlot } from '../../test/builders';
 import { findReplacedAmount, isAddedDose } from './doseAnnouncements';
 import { listScheduledDoses } from './schedule';
-import { buildPlan, buildSlot } from '../../test/builders';
 
 test('finds the replaced amount only on the first dose after a step', () => {
   const fields = { intervalDays: 2, anchorDate: '2027-01-10' };

@@ -1,8 +1,8 @@
+import { buildPlan, buildStop, parseLocalTime } from '../../test/builders';
 import { toInstant } from './dates';
 import { listDoseChanges } from './doseChanges';
 import { createRandomId } from './recordIds';
 import { getRegimen } from './regimens';
-import { buildPlan, buildStop, parseLocalTime } from '../../test/builders';
 
 const morning = { seriesId: createRandomId(), timeOfDay: '08:00' };
 const evening = { seriesId: createRandomId(), timeOfDay: '20:00' };

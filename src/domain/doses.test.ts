@@ -1,7 +1,7 @@
+import { buildDoseLog, buildPlan, buildStop, parseLocalTime } from '../../test/builders';
 import { toInstant } from './dates';
 import { listDoses } from './doses';
 import type { DoseLog, DoseLogStatus } from './records';
-import { buildDoseLog, buildPlan, buildStop, parseLocalTime } from '../../test/builders';
 
 const DATE = '2027-01-10';
 const plan = buildPlan({ timeOfDay: '08:00' });

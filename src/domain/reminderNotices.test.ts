@@ -1,5 +1,5 @@
-import { type MedicationNoticeInput, planMedicationNotices } from './reminderNotices';
 import { buildMedication, parseLocalTime, TIMEZONE } from '../../test/builders';
+import { type MedicationNoticeInput, planMedicationNotices } from './reminderNotices';
 
 const createNotices = (input: Partial<MedicationNoticeInput>) =>
   planMedicationNotices({

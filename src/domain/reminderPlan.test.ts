@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { buildDoseLog, buildPlan, buildStop, parseLocalTime } from '../../test/builders';
 import { DAY_MS, MINUTE_MS, toInstant } from './dates';
 import { isDoseOpen, listDoses } from './doses';
 import { DOSE_LOG_STATUSES, type Plan } from './records';
@@ -9,7 +10,6 @@ import {
   type ReminderInput,
   type ReminderKind,
 } from './reminderPlan';
-import { buildDoseLog, buildPlan, buildStop, parseLocalTime } from '../../test/builders';
 
 const NOW = parseLocalTime('2027-01-10 07:00');
 

@@ -1,7 +1,7 @@
+import { buildPlan, buildSlot, buildStop, parseLocalTime } from '../../test/builders';
 import { toInstant } from './dates';
 import type { Plan } from './records';
 import { listScheduledDoses } from './schedule';
-import { buildPlan, buildSlot, buildStop, parseLocalTime } from '../../test/builders';
 
 const WEEK = { from: '2027-01-10', to: '2027-01-16' };
 

@@ -1,3 +1,4 @@
+import { buildDoseLog, buildPlan, parseLocalTime, TIMEZONE } from '../../test/builders';
 import { toInstant } from './dates';
 import type { DoseLog, Plan } from './records';
 import {
@@ -6,7 +7,6 @@ import {
   listTodayDoses,
   splitDoseSections,
 } from './todayDoses';
-import { buildDoseLog, buildPlan, parseLocalTime, TIMEZONE } from '../../test/builders';
 
 const listDosesAt = (time: string, plan: Plan, logs: DoseLog[] = []) =>
   listTodayDoses({ plan, logs }, parseLocalTime(time), TIMEZONE);

@@ -1,5 +1,5 @@
-import NativeDeviceBridge from './specs/NativeDeviceBridge';
 import type { DeviceBridge } from '../shared/services/DeviceBridge';
+import NativeDeviceBridge from './specs/NativeDeviceBridge';
 
 export const deviceBridge: DeviceBridge = {
   readQueueFiles: () => NativeDeviceBridge.readQueueFiles(),

@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 
+import type { HealthStore } from '../shared/services/HealthStore';
 import { readHealthConnectSleep } from './health/healthConnectSleep';
 import { readHealthKitSleep } from './health/healthKitSleep';
 import { buildCdaDocument, buildFhirCondition, getEndTime } from './health/seizureDocuments';
 import NativeSeizureStore from './specs/NativeSeizureStore';
-import type { HealthStore } from '../shared/services/HealthStore';
 
 export const healthStore: HealthStore = {
   requestAccess: () => NativeSeizureStore.requestAccess(),

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
-import NativeDeviceBridge from './specs/NativeDeviceBridge';
 import type { Links } from '../shared/services/Links';
+import NativeDeviceBridge from './specs/NativeDeviceBridge';
 
 export const links: Links = {
   getInitialUrl: async () =>

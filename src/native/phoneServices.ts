@@ -1,3 +1,7 @@
+import { createHttpClient } from '../shared/api/createHttpClient';
+import { createLiveUpdates } from '../shared/api/createLiveUpdates';
+import type { PlatformComponents } from '../shared/services/PlatformComponents';
+import type { Services } from '../shared/services/Services';
 import { getOrigin } from './apiUrl';
 import { clock } from './clock';
 import { DateTimePicker } from './components/DateTimePicker';
@@ -13,10 +17,6 @@ import { notifier } from './notifier';
 import { secretStore } from './secretStore';
 import { shareSheet } from './shareSheet';
 import { sqlDriver } from './sqlDriver';
-import { createHttpClient } from '../shared/api/createHttpClient';
-import { createLiveUpdates } from '../shared/api/createLiveUpdates';
-import type { PlatformComponents } from '../shared/services/PlatformComponents';
-import type { Services } from '../shared/services/Services';
 
 export const PHONE_COMPONENTS: PlatformComponents = { DateTimePicker, PdfPreview, WebPage };
 

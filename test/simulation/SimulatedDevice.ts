@@ -1,6 +1,5 @@
 import axios, { type AxiosAdapter, AxiosError } from 'axios';
 
-import type { RequestFault } from './steps';
 import type { Credentials } from '../../dev/scripts/serverClient';
 import { signInWithPassword } from '../../src/features/auth/signIn';
 import { getSyncEngine } from '../../src/features/sync/syncEngine';
@@ -9,6 +8,7 @@ import { openAccountDatabase } from '../../src/shared/database/openAccountDataba
 import { openSessionStore } from '../../src/shared/session/sessionStore';
 import type { ServerTarget } from '../serverTarget';
 import { createTestServices } from '../testDevice';
+import type { RequestFault } from './steps';
 
 class SimulatedRestartError extends Error {
   name = 'SimulatedRestartError';

@@ -2,10 +2,6 @@ import fc from 'fast-check';
 import isEqual from 'fast-deep-equal';
 import assert from 'node:assert/strict';
 
-import { createRecordPool } from './recordPool';
-import { createSimulatedDevice, type SimulatedDevice } from './SimulatedDevice';
-import { DEVICE_COUNT, type Step, stepsArbitrary } from './steps';
-import { fetchServerVersions, readDeviceVersions, type Version, type Versions } from './versions';
 import { SYNCED_TABLES, type SyncedTable } from '../../src/domain/records';
 import { readChangeCounts } from '../../src/features/sync/pendingChanges';
 import type { AccountDatabase } from '../../src/shared/database/accountDatabase';
@@ -14,6 +10,10 @@ import { deleteRecords, saveRecords } from '../../src/shared/database/localWrite
 import { readRecord } from '../../src/shared/database/recordRows';
 import { buildPlan, parseLocalTime } from '../builders';
 import { type ServerTarget, signUp } from '../serverTarget';
+import { createRecordPool } from './recordPool';
+import { createSimulatedDevice, type SimulatedDevice } from './SimulatedDevice';
+import { DEVICE_COUNT, type Step, stepsArbitrary } from './steps';
+import { fetchServerVersions, readDeviceVersions, type Version, type Versions } from './versions';
 
 const START_TIME = parseLocalTime('2027-01-10 08:00');
 

@@ -136,8 +136,16 @@ export const STATES: ScreenState[] = [
     [openCodeEntry, page => fillField(page, 'Code', '12345678')],
     'That code is wrong',
   ),
-  createState('reset-password-unknown-address', [openResetCodeEntry, enterCode], 'has no Evenwave account'),
-  createState('sign-in-offline', [signOut, goOffline, page => signIn(page, NEWCOMER)], 'Can’t reach Evenwave'),
+  createState(
+    'reset-password-unknown-address',
+    [openResetCodeEntry, enterCode],
+    'has no Evenwave account',
+  ),
+  createState(
+    'sign-in-offline',
+    [signOut, goOffline, page => signIn(page, NEWCOMER)],
+    'Can’t reach Evenwave',
+  ),
   createState('onboarding-details', [openCodeEntry, enterCode], 'Who is this diary for?'),
   createState(
     'onboarding-notifications',
@@ -145,7 +153,10 @@ export const STATES: ScreenState[] = [
     'Take each dose on time',
   ),
   createState('profile', [page => openTab(page, 'Profile')], 'Personal details'),
-  { ...createState('profile-long', [page => openTab(page, 'Profile')], 'Personal details'), sample: 'long' },
+  {
+    ...createState('profile-long', [page => openTab(page, 'Profile')], 'Personal details'),
+    sample: 'long',
+  },
   createState('profile-details', [openRow('Personal details')], 'Date of birth'),
   createState('profile-phone-name', [openRow('Phone name')], 'who logged what'),
   createState('profile-sign-out', [openRow('Sign out')], 'Sign out of this phone?'),

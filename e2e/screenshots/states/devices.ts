@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { STATES as ACCOUNT_STATES } from './account';
 import {
   getHealthToggle,
   recordSleep,
@@ -9,6 +8,7 @@ import {
 } from '../../support/devices';
 import { advanceTime, expectText, openTab, pressButton } from '../../support/phone';
 import type { ScreenState } from '../ScreenState';
+import { STATES as ACCOUNT_STATES } from './account';
 
 const openHealthStep = async (page: Page) => {
   await ACCOUNT_STATES.find(({ name }) => name === 'onboarding-notifications')?.open(page);

@@ -3,7 +3,10 @@ import { expect, type Page } from '@playwright/test';
 import { expectText, openTab, pressButton } from '../../support/phone';
 import type { ScreenState } from '../ScreenState';
 
-const createLoadingState = (name: string, openScreen: (page: Page) => Promise<void>): ScreenState => ({
+const createLoadingState = (
+  name: string,
+  openScreen: (page: Page) => Promise<void>,
+): ScreenState => ({
   name: `${name}-loading`,
   sample: 'typical',
   open: async page => {

@@ -9,7 +9,9 @@ const launchWithKeychainFault = async (page: Page, fault: 'error' | 'timeout') =
     Object.defineProperty(window, 'preview', {
       set: ({ secretStore }) => {
         secretStore.getSecret = () =>
-          new Promise((_resolve, reject) => keychainFault === 'error' && reject(new Error('locked')));
+          new Promise(
+            (_resolve, reject) => keychainFault === 'error' && reject(new Error('locked')),
+          );
       },
     });
   }, fault);

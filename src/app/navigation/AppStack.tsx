@@ -1,8 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { Tabs } from './Tabs';
-import { useStackOptions } from './useStackOptions';
 import { useSignedInLinkNotice } from '../../features/auth/useSignedInLinkNotice';
 import { ReminderSettingsScreen } from '../../screens/doses/ReminderSettingsScreen';
 import { ScheduledDoseScreen } from '../../screens/doses/ScheduledDoseScreen';
@@ -36,6 +34,8 @@ import { SyncStatusScreen } from '../../screens/sync/SyncStatusScreen';
 import type { AppParamList } from '../../shared/navigation/routes';
 import { SheetBackground } from '../../shared/ui/SheetBackground';
 import { TopToastLayout } from '../../shared/ui/ToastProvider';
+import { Tabs } from './Tabs';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<AppParamList>();
 

@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useStackOptions } from './useStackOptions';
 import { CodeEntryScreen } from '../../screens/auth/CodeEntryScreen';
 import { NewCredentialsScreen } from '../../screens/auth/NewCredentialsScreen';
 import { SignInLinkScreen } from '../../screens/auth/SignInLinkScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../../screens/auth/WelcomeScreen';
 import type { AuthParamList } from '../../shared/navigation/authRoutes';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<AuthParamList>();
 

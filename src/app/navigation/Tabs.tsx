@@ -1,12 +1,12 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { TabBar } from './TabBar';
 import { InsightsScreen } from '../../screens/insights/InsightsScreen';
 import { LearnScreen } from '../../screens/learn/LearnScreen';
 import { MedicationsScreen } from '../../screens/medications/MedicationsScreen';
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
 import { TodayScreen } from '../../screens/today/TodayScreen';
 import type { TabParamList } from '../../shared/navigation/routes';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -1,7 +1,7 @@
-import { listUnusualGaps } from './doseGaps';
 import { buildPlan } from '../../../test/builders';
 import { createContext, createTime, editMedication, takeDose } from '../../../test/planEditing';
 import { HOUR_MS } from '../dates';
+import { listUnusualGaps } from './doseGaps';
 
 const plan = buildPlan({ timeOfDay: '08:00' }, { timeOfDay: '20:00' });
 const context = createContext('10 09:00', takeDose(plan, 0, 10));

@@ -1,10 +1,10 @@
-import type { EditContext } from './editContext';
-import { listOmittedDoses } from './omittedDoses';
 import { sortBy } from '../collections';
 import { addDays, toTime } from '../dates';
 import { type Dose, isDoseOpen, listDoses } from '../doses';
 import type { LocalDate, Medication, Plan } from '../records';
 import { selectMedicationPlan } from '../regimens';
+import type { EditContext } from './editContext';
+import { listOmittedDoses } from './omittedDoses';
 
 export type DoseGap = {
   medication: Medication;

@@ -1,6 +1,3 @@
-import { applyStepEdit, getStepSchedule } from './doseSteps';
-import { listEditableSlots } from './runningSeries';
-import { switchTimezone } from './travel';
 import { buildPlan } from '../../../test/builders';
 import {
   createContext,
@@ -10,6 +7,9 @@ import {
   takeDose,
   toDate,
 } from '../../../test/planEditing';
+import { applyStepEdit, getStepSchedule } from './doseSteps';
+import { listEditableSlots } from './runningSeries';
+import { switchTimezone } from './travel';
 
 const context = createContext('10 07:00');
 const dailyPlan = buildPlan({ doseAmount: 25 });

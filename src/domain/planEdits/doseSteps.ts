@@ -1,13 +1,3 @@
-import {
-  type EditContext,
-  getDayStart,
-  getLaterDate,
-  getNearRange,
-  hasFields,
-} from './editContext';
-import { getCurrentDate, listRunningSlots } from './runningSeries';
-import { addStop, endStops, isStoppedIndefinitely } from './stops';
-import { type DoseTime, listVersions, putVersion } from './versions';
 import { sortBy } from '../collections';
 import { addDays, toInstant } from '../dates';
 import { listCandidateDates } from '../doseChanges';
@@ -20,6 +10,16 @@ import {
   selectMedicationPlan,
 } from '../regimens';
 import { isSingleDoseStop, listScheduledDoses } from '../schedule';
+import {
+  type EditContext,
+  getDayStart,
+  getLaterDate,
+  getNearRange,
+  hasFields,
+} from './editContext';
+import { getCurrentDate, listRunningSlots } from './runningSeries';
+import { addStop, endStops, isStoppedIndefinitely } from './stops';
+import { type DoseTime, listVersions, putVersion } from './versions';
 
 /** The whole regimen from `date` until the next step. */
 export type DoseStep = { date: LocalDate; regimen: Regimen };

@@ -1,3 +1,9 @@
+import { sortBy } from '../collections';
+import { ALL_WEEKDAYS, DAY_MS, toInstant, toTime } from '../dates';
+import type { LocalDate, Medication, Plan, ScheduleSlot, TimeOfDay } from '../records';
+import { listVersionsInForce, selectMedicationPlan } from '../regimens';
+import { groupVersionsBySeries } from '../schedule';
+import { getLocalDate } from '../timezones';
 import { type EditContext, getLaterDate, listNearDoses } from './editContext';
 import { getCurrentDate, listEditableSlots } from './runningSeries';
 import {
@@ -15,12 +21,6 @@ import {
   type SeriesFields,
   startSeries,
 } from './versions';
-import { sortBy } from '../collections';
-import { ALL_WEEKDAYS, DAY_MS, toInstant, toTime } from '../dates';
-import type { LocalDate, Medication, Plan, ScheduleSlot, TimeOfDay } from '../records';
-import { listVersionsInForce, selectMedicationPlan } from '../regimens';
-import { groupVersionsBySeries } from '../schedule';
-import { getLocalDate } from '../timezones';
 
 /** Only what the user changed, so that it merges with what another phone has synced meanwhile. */
 export type MedicationEdit = {

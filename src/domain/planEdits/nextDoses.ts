@@ -1,10 +1,10 @@
-import { getDoseTime, listDosesAround } from './doseGaps';
-import type { EditContext } from './editContext';
-import { listOmittedDoses } from './omittedDoses';
 import { sortBy } from '../collections';
 import { type Dose, isDoseOpen } from '../doses';
 import type { Medication, Plan } from '../records';
 import { getLocalDate } from '../timezones';
+import { getDoseTime, listDosesAround } from './doseGaps';
+import type { EditContext } from './editContext';
+import { listOmittedDoses } from './omittedDoses';
 
 /** The change of zone falls before the first or the second dose. */
 const NEXT_DOSE_COUNT = 2;

@@ -1,12 +1,12 @@
-import { listUnusualGaps } from './doseGaps';
-import { applyStepEdit } from './doseSteps';
-import { listOmittedDoses } from './omittedDoses';
-import { switchTimezone } from './travel';
 import { buildDoseLog, buildPlan } from '../../../test/builders';
 import { createContext, editMedication, takeDose, toDate } from '../../../test/planEditing';
 import { listDoseChanges } from '../doseChanges';
 import { isDoseOpen, listDoses } from '../doses';
 import { getLocalDate, getTimeOfDay, resolveWallClock } from '../timezones';
+import { listUnusualGaps } from './doseGaps';
+import { applyStepEdit } from './doseSteps';
+import { listOmittedDoses } from './omittedDoses';
+import { switchTimezone } from './travel';
 
 const NEW_YORK = 'America/New_York';
 const TOKYO = 'Asia/Tokyo';

@@ -1,11 +1,11 @@
-import { type EditContext, listNearDoses } from './editContext';
-import { addStop } from './stops';
 import { groupBy, sortBy } from '../collections';
 import { DAY_MS, toTime } from '../dates';
 import { type Dose, isDoseOpen } from '../doses';
 import type { Plan } from '../records';
 import { isSingleDoseStop, SINGLE_DOSE_STOP_MS } from '../schedule';
 import { getTimeOfDay, resolveWallClock } from '../timezones';
+import { type EditContext, listNearDoses } from './editContext';
+import { addStop } from './stops';
 
 // A switch far to the east shortens a day by more than the gap between two doses. The later dose
 // would then fall on or before the earlier one, so a single-dose stop omits it.

@@ -1,12 +1,12 @@
-import { type EditContext, getDayStart, getLaterDate } from './editContext';
-import { listScopeStops } from './stops';
-import { getFirstEditableDate, listVersions } from './versions';
 import { sortBy } from '../collections';
 import { addDays } from '../dates';
 import type { LocalDate, Plan } from '../records';
 import { listVersionsInForce, type Regimen, selectMedicationPlan } from '../regimens';
 import { findVersionInForce, isStoppedAt } from '../schedule';
 import { getLocalDate } from '../timezones';
+import { type EditContext, getDayStart, getLaterDate } from './editContext';
+import { listScopeStops } from './stops';
+import { getFirstEditableDate, listVersions } from './versions';
 
 /** The series that run at the end of `date`, whether or not the whole medication is stopped. */
 export const listRunningSlots = (plan: Plan, medicationId: string, date: LocalDate): Regimen =>

@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 
-import { applyStepEdit, getStepSchedule } from './doseSteps';
-import { getNearRange } from './editContext';
-import { listOmittedDoses } from './omittedDoses';
-import { listEditableSlots } from './runningSeries';
-import { switchTimezone } from './travel';
 import { createTime, editMedication } from '../../../test/planEditing';
 import { addDays, MINUTE_MS, toInstant, toTime } from '../dates';
 import { createScheduledLogDraft } from '../doseLogDrafts';
 import { isDoseOpen, listDoses } from '../doses';
 import { createRandomId } from '../recordIds';
 import { getLocalDate } from '../timezones';
+import { applyStepEdit, getStepSchedule } from './doseSteps';
+import { getNearRange } from './editContext';
+import { listOmittedDoses } from './omittedDoses';
+import { listEditableSlots } from './runningSeries';
+import { switchTimezone } from './travel';
 
 const PARAMETERS = { seed: 20270110, numRuns: 100 };
 

@@ -1,10 +1,10 @@
-import { type EditContext, getDayStart, listNearDoses } from './editContext';
 import { addDays, toInstant, toTime } from '../dates';
 import { isDoseOpen, MISSED_AFTER_MS } from '../doses';
 import { createRandomId } from '../recordIds';
 import type { Medication, Plan, ScheduleStop } from '../records';
 import { selectMedicationPlan } from '../regimens';
 import { isSingleDoseStop } from '../schedule';
+import { type EditContext, getDayStart, listNearDoses } from './editContext';
 
 /** One series, or the whole medication when `seriesId` is null. */
 export type StopScope = Pick<ScheduleStop, 'medicationId' | 'seriesId'>;

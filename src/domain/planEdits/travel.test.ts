@@ -1,9 +1,9 @@
-import { listNextDoses } from './nextDoses';
-import { findHomeTimezone, switchTimezone } from './travel';
 import { buildDoseLog, buildPlan } from '../../../test/builders';
 import { createContext, describeDoses, editMedication } from '../../../test/planEditing';
 import { HOUR_MS, toInstant, toTime } from '../dates';
 import { listDoses } from '../doses';
+import { listNextDoses } from './nextDoses';
+import { findHomeTimezone, switchTimezone } from './travel';
 
 const NEW_YORK = 'America/New_York';
 const LONDON = 'Europe/London';

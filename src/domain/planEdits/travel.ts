@@ -1,13 +1,13 @@
-import { type EditContext, getDayStart, listNearDoses } from './editContext';
-import { listUnmatchedDoses, omitOverlappingDoses, restoreOmittedDoses } from './omittedDoses';
-import { isStoppedIndefinitely } from './stops';
-import { editSeries } from './versions';
 import { sortBy } from '../collections';
 import { addDays, DAY_MS, toInstant, toTime } from '../dates';
 import type { Instant, LocalDate, Plan, ScheduleSlot } from '../records';
 import { selectMedicationPlan } from '../regimens';
 import { groupVersionsBySeries, isSingleDoseStop, listScheduledDoses } from '../schedule';
 import { getLocalDate, getTimeOfDay } from '../timezones';
+import { type EditContext, getDayStart, listNearDoses } from './editContext';
+import { listUnmatchedDoses, omitOverlappingDoses, restoreOmittedDoses } from './omittedDoses';
+import { isStoppedIndefinitely } from './stops';
+import { editSeries } from './versions';
 
 const WEEKS_PER_YEAR = 53;
 

@@ -1,5 +1,3 @@
-import { type EditContext, getLaterDate, hasFields, listNearDoses } from './editContext';
-import { listOmittedDoses } from './omittedDoses';
 import { sortBy } from '../collections';
 import { addDays } from '../dates';
 import { type Dose, isDoseOpen } from '../doses';
@@ -7,6 +5,8 @@ import { deriveSlotId } from '../recordIds';
 import type { LocalDate, Plan, ScheduleSlot } from '../records';
 import { findVersionInForce, isStoppedAt, listStopsForSlot } from '../schedule';
 import { getLocalDate } from '../timezones';
+import { type EditContext, getLaterDate, hasFields, listNearDoses } from './editContext';
+import { listOmittedDoses } from './omittedDoses';
 
 export type DayPattern = Pick<ScheduleSlot, 'weekdays' | 'intervalDays' | 'anchorDate'>;
 export type DoseTime = Pick<ScheduleSlot, 'seriesId' | 'timeOfDay' | 'doseAmount'>;

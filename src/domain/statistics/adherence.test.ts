@@ -1,5 +1,3 @@
-import { measureAdherence, measureAdherenceByMedication } from './adherence';
-import { listPeriodDoses } from './period';
 import {
   buildDoseLog,
   buildMedication,
@@ -10,6 +8,8 @@ import {
 import { buildPeriod } from '../../../test/buildPeriod';
 import { addDays } from '../dates';
 import type { DoseLog, DoseLogStatus } from '../records';
+import { measureAdherence, measureAdherenceByMedication } from './adherence';
+import { listPeriodDoses } from './period';
 
 const plan = buildPlan({});
 const [slot] = plan.slots;

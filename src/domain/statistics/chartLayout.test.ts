@@ -1,6 +1,6 @@
-import { getAxisStep, listChangeMarkers } from './chartLayout';
 import { buildMedication } from '../../../test/builders';
 import type { DoseChange } from '../doseChanges';
+import { getAxisStep, listChangeMarkers } from './chartLayout';
 import { countByWeek } from './weeks';
 
 const weeks = countByWeek([], () => 0, { from: '2027-01-04', to: '2027-01-31' }, 1);

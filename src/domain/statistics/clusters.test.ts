@@ -1,5 +1,5 @@
-import { findClusteredEventIds, findClusters } from './clusters';
 import { buildSeizure } from '../../../test/buildPeriod';
+import { findClusteredEventIds, findClusters } from './clusters';
 
 test.each([
   ['two seizures', ['03 10:00', '03 11:00'], []],

@@ -1,7 +1,7 @@
-import { countSeizures } from './frequency';
 import { sortBy } from '../collections';
 import { DAY_MS, toTime } from '../dates';
 import type { DiaryEvent } from '../records';
+import { countSeizures } from './frequency';
 
 export const CLUSTER_SEIZURE_COUNT = 3;
 const CLUSTER_WINDOW_MS = DAY_MS;

@@ -1,5 +1,5 @@
-import { countSeizuresByDayPart } from './dayParts';
 import { buildPeriod, buildSeizure } from '../../../test/buildPeriod';
+import { countSeizuresByDayPart } from './dayParts';
 
 test.each([
   ['00:00', 'Europe/London', [2, 0, 0, 0]],

@@ -1,10 +1,10 @@
-import { countSeizures } from './frequency';
-import type { Seizure } from './period';
 import { groupBy } from '../collections';
 import { toTime } from '../dates';
 import { UNKNOWN_IMPORT_TIME } from '../eventDrafts';
 import type { TimeOfDay } from '../records';
 import { getTimeOfDay } from '../timezones';
+import { countSeizures } from './frequency';
+import type { Seizure } from './period';
 
 const DAY_PART_HOUR_COUNT = 6;
 

@@ -1,4 +1,3 @@
-import { compareDoseChanges, listPeriodChanges } from './doseChangeComparison';
 import { buildMedication, buildSlot } from '../../../test/builders';
 import {
   buildPeriod,
@@ -6,6 +5,7 @@ import {
   buildSeizure,
   buildTally,
 } from '../../../test/buildPeriod';
+import { compareDoseChanges, listPeriodChanges } from './doseChangeComparison';
 
 const medication = buildMedication({ startDate: '2019-01-01' });
 

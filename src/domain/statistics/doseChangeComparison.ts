@@ -1,9 +1,9 @@
-import { type Frequency, getChangePercent, measureFrequency } from './frequency';
-import { COMPARISON_DAY_COUNT, intersectRanges, type Period } from './period';
 import { addDays, getRangeEndingOn, isInRange, toTime } from '../dates';
 import { type DoseChange, listDoseChanges } from '../doseChanges';
 import type { LocalDate } from '../records';
 import { getLocalDate } from '../timezones';
+import { type Frequency, getChangePercent, measureFrequency } from './frequency';
+import { COMPARISON_DAY_COUNT, intersectRanges, type Period } from './period';
 
 /** A 28-day frequency from fewer dates than this is an extrapolation. */
 const MIN_FULL_DAY_COUNT = 28;

@@ -1,5 +1,5 @@
-import { summarizeDurations } from './durations';
 import { buildPeriod, buildSeizure } from '../../../test/buildPeriod';
+import { summarizeDurations } from './durations';
 
 const summarize = (durations: (number | null)[], seizureCount = 1) => {
   const events = durations.map(durationSec =>

@@ -1,6 +1,6 @@
-import type { Seizure } from './period';
 import { sumBy } from '../collections';
 import type { DiaryEvent } from '../records';
+import type { Seizure } from './period';
 
 export const LONG_SEIZURE_SEC = 300;
 

@@ -1,7 +1,7 @@
-import { listEmergencyDoses } from './emergencyDoses';
 import { buildDoseLog, buildMedication, buildSlot } from '../../../test/builders';
 import { buildPeriod, buildSeizure } from '../../../test/buildPeriod';
 import type { DoseLog, MedicationCategory } from '../records';
+import { listEmergencyDoses } from './emergencyDoses';
 
 const event = buildSeizure('2027-01-03 10:00');
 

@@ -1,6 +1,6 @@
-import type { Period } from './period';
 import { indexById, sortBy } from '../collections';
 import type { DiaryEvent, DoseLog, Medication } from '../records';
+import type { Period } from './period';
 
 export type EmergencyDose = {
   log: DoseLog;

@@ -1,4 +1,3 @@
-import { compareFrequency, filterBySeizureType } from './frequency';
 import {
   buildPeriod,
   buildProfileCreatedOn,
@@ -6,6 +5,7 @@ import {
   buildTally,
 } from '../../../test/buildPeriod';
 import { getRangeEndingOn } from '../dates';
+import { compareFrequency, filterBySeizureType } from './frequency';
 
 test.each([30, 90, 365])('gives 3.5 a week for 5 seizures in a 10-day diary over %i days', days => {
   const period = buildPeriod({

@@ -1,7 +1,7 @@
-import type { Period, SeizureTally } from './period';
 import { sumBy } from '../collections';
 import { countDates, isInRange } from '../dates';
 import type { DateRange, SeizureType } from '../records';
+import type { Period, SeizureTally } from './period';
 
 export type Frequency = {
   range: DateRange;

@@ -1,3 +1,5 @@
+import { isDoseOpen } from '../doses';
+import type { DateRange, SeizureType } from '../records';
 import {
   type Adherence,
   measureAdherence,
@@ -16,8 +18,6 @@ import { type SideEffectSummary, summarizeSideEffects } from './sideEffects';
 import type { TagCount } from './tagCounts';
 import { countNotedTriggers, rankTriggers, type TriggerComparison } from './triggers';
 import { countSeizuresByWeek, type WeekCount } from './weeks';
-import { isDoseOpen } from '../doses';
-import type { DateRange, SeizureType } from '../records';
 
 export type SeizureTrend = FrequencyComparison & { weeks: WeekCount[] };
 

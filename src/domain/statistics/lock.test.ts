@@ -1,5 +1,5 @@
-import { findInsightsLock } from './lock';
 import { parseLocalTime, TIMEZONE } from '../../../test/builders';
+import { findInsightsLock } from './lock';
 
 const findLock = (firstEntry: string, now: string) =>
   findInsightsLock(parseLocalTime(firstEntry), parseLocalTime(now), TIMEZONE);

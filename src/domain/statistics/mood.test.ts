@@ -1,6 +1,6 @@
-import { compareMood } from './mood';
 import { buildCheckIn } from '../../../test/builders';
 import { buildPeriod, buildSeizure } from '../../../test/buildPeriod';
+import { compareMood } from './mood';
 
 test('averages mood on seizure days and on other days', () => {
   const period = buildPeriod({

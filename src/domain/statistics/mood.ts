@@ -1,6 +1,6 @@
-import { getSeizureDates, type Period } from './period';
 import { sumBy } from '../collections';
 import type { CheckIn } from '../records';
+import { getSeizureDates, type Period } from './period';
 
 /** `mean` is null when `dayCount`, the number of check-ins with a mood, is 0. */
 export type MoodAverage = { dayCount: number; mean: number | null };

@@ -1,5 +1,5 @@
-import { countAuras, summarizeSeizureTypes } from './seizureTypes';
 import { buildPeriod, buildSeizure, buildTally } from '../../../test/buildPeriod';
+import { countAuras, summarizeSeizureTypes } from './seizureTypes';
 
 const period = buildPeriod({
   events: [

@@ -1,3 +1,6 @@
+import { groupBy, sortBy } from '../collections';
+import { isInRange } from '../dates';
+import type { LocalDate, SeizureType } from '../records';
 import { type DurationSummary, summarizeDurations } from './durations';
 import {
   compareFrequency,
@@ -6,9 +9,6 @@ import {
   type FrequencyComparison,
 } from './frequency';
 import type { Period, Seizure } from './period';
-import { groupBy, sortBy } from '../collections';
-import { isInRange } from '../dates';
-import type { LocalDate, SeizureType } from '../records';
 
 export type SeizureTypeSummary = FrequencyComparison & {
   seizureType: SeizureType | null;

@@ -1,7 +1,7 @@
-import type { PeriodRecords } from './period';
-import { summarizeSideEffects } from './sideEffects';
 import { buildDoseLog, buildEvent, buildPlan } from '../../../test/builders';
 import { buildPeriod } from '../../../test/buildPeriod';
+import type { PeriodRecords } from './period';
+import { summarizeSideEffects } from './sideEffects';
 
 const [slot] = buildPlan({}).slots;
 

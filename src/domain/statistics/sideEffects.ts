@@ -1,12 +1,12 @@
-import type { Period } from './period';
-import { mergeTagCounts, type TagCount } from './tagCounts';
-import { countByWeek, type WeekCount } from './weeks';
 import { groupBy, sumBy } from '../collections';
 import { addDays, countDates, getRangeEndingOn, isInRange } from '../dates';
 import type { DateRange, LocalDate } from '../records';
 import { getDoseKey } from '../schedule';
 import { deduplicateTags } from '../tags';
 import { getEventDate } from '../timezones';
+import type { Period } from './period';
+import { mergeTagCounts, type TagCount } from './tagCounts';
+import { countByWeek, type WeekCount } from './weeks';
 
 /** The side effects of one dose or one event. An event may name none. */
 type SideEffectEntry = { date: LocalDate; tags: string[] };

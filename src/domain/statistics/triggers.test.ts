@@ -1,7 +1,7 @@
-import { listPeriodDoses, type PeriodRecords } from './period';
-import { countNotedTriggers, rankTriggers } from './triggers';
 import { buildCheckIn, buildDoseLog, buildPlan, parseLocalTime } from '../../../test/builders';
 import { buildPeriod, buildSeizure } from '../../../test/buildPeriod';
+import { listPeriodDoses, type PeriodRecords } from './period';
+import { countNotedTriggers, rankTriggers } from './triggers';
 
 const rank = (records: Partial<PeriodRecords>, localTime = '2027-01-28 12:00') => {
   const period = buildPeriod(records);

@@ -1,10 +1,10 @@
-import { extendByDayBefore, getSeizureDates, type Period } from './period';
-import { mergeTagCounts, type TagCount } from './tagCounts';
 import { groupBy, sortBy } from '../collections';
 import { addDays, listDates } from '../dates';
 import { type Dose, listDoses } from '../doses';
 import type { CheckIn, LocalDate } from '../records';
 import { deduplicateTags, type DefaultTag, getTagKey } from '../tags';
+import { extendByDayBefore, getSeizureDates, type Period } from './period';
+import { mergeTagCounts, type TagCount } from './tagCounts';
 
 const POOR_SLEEP_BELOW_HOURS = 6;
 const HIGH_STRESS_LEVEL = 4;

@@ -1,5 +1,5 @@
-import { countSeizuresByWeek, findWeekPosition } from './weeks';
 import { buildPeriod, buildProfileCreatedOn, buildSeizure } from '../../../test/buildPeriod';
+import { countSeizuresByWeek, findWeekPosition } from './weeks';
 
 const MONDAY = 1;
 const SUNDAY = 7;

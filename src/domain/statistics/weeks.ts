@@ -1,7 +1,7 @@
-import { intersectRanges, type Period } from './period';
 import { groupBy, sumBy } from '../collections';
 import { addDays, countDates, getWeekday, isInRange, listDates } from '../dates';
 import type { DateRange, LocalDate } from '../records';
+import { intersectRanges, type Period } from './period';
 
 export type WeekCount = {
   /** The dates of the calendar week that were counted. */

@@ -1,9 +1,9 @@
-import { changeEmail, deleteAccount } from './accountChanges';
 import { buildProfile, USER_ID } from '../../../test/builders';
 import { createTestDevice } from '../../../test/testDevice';
 import { readProfile } from '../../shared/database/diaryQueries';
 import { saveRecords } from '../../shared/database/localWrites';
 import { openSessionStore } from '../../shared/session/sessionStore';
+import { changeEmail, deleteAccount } from './accountChanges';
 
 const PROOF = { email: 'new@example.com', code: '12345678' };
 

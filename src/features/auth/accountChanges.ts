@@ -1,10 +1,10 @@
-import type { EmailProof } from './signIn';
 import type { components } from '../../shared/api/schema.generated';
 import { type ApiServices, sendRequest } from '../../shared/api/sendRequest';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import { readProfile } from '../../shared/database/diaryQueries';
 import { replaceRows } from '../../shared/database/recordRows';
 import { openSessionStore, type Session } from '../../shared/session/sessionStore';
+import type { EmailProof } from './signIn';
 
 const updateAccountSession = async (
   { secretStore }: ApiServices,

@@ -6,10 +6,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { type DeviceSession, fetchDeviceSessions, revokeDeviceSession } from './deviceSessions';
-import { requestCode } from './signIn';
 import { useDatabase } from '../../shared/database/databaseHooks';
 import { useServices } from '../../shared/services/servicesContext';
+import { type DeviceSession, fetchDeviceSessions, revokeDeviceSession } from './deviceSessions';
+import { requestCode } from './signIn';
 
 const DEVICE_SESSIONS_KEY = ['deviceSessions'];
 

@@ -1,8 +1,8 @@
-import { fetchDeviceSessions, revokeDeviceSession } from './deviceSessions';
 import { USER_ID } from '../../../test/builders';
 import { createTestDevice } from '../../../test/testDevice';
 import { writeSetting } from '../../shared/database/settings';
 import { DEVICE_LABEL } from '../../shared/database/sharedSettings';
+import { fetchDeviceSessions, revokeDeviceSession } from './deviceSessions';
 
 test('lists and publishes a label that was changed offline', async () => {
   const { services, server, database } = await createTestDevice();

@@ -1,5 +1,3 @@
-import { requestCode, signInWithCode, signInWithPassword } from './signIn';
-import { signOut } from './signOut';
 import { createInMemoryServer } from '../../../dev/server/createInMemoryServer';
 import { seedAccount } from '../../../dev/server/seedServer';
 import { buildProfile, USER_ID } from '../../../test/builders';
@@ -16,6 +14,8 @@ import {
   IS_RESTORING,
 } from '../../shared/database/sharedSettings';
 import { openSessionStore } from '../../shared/session/sessionStore';
+import { requestCode, signInWithCode, signInWithPassword } from './signIn';
+import { signOut } from './signOut';
 
 const CREDENTIALS = { email: 'sam@example.com', password: 'correct horse battery' };
 

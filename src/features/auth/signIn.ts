@@ -1,4 +1,3 @@
-import { publishDeviceLabel } from './deviceSessions';
 import type { components } from '../../shared/api/schema.generated';
 import { type ApiServices, sendPublicRequest } from '../../shared/api/sendRequest';
 import type { Transaction } from '../../shared/database/accountDatabase';
@@ -14,6 +13,7 @@ import {
 import type { Clock } from '../../shared/services/Clock';
 import type { Services } from '../../shared/services/Services';
 import { openSessionStore, type Session } from '../../shared/session/sessionStore';
+import { publishDeviceLabel } from './deviceSessions';
 
 type SignInResponse = components['schemas']['SignIn'];
 

@@ -1,6 +1,6 @@
+import { createFakeLinks } from '../../../dev/standIns/FakeLinks';
 import { parseSignInLink } from './parseSignInLink';
 import { subscribeToSignInLinks } from './signInLinks';
-import { createFakeLinks } from '../../../dev/standIns/FakeLinks';
 
 const LINK_URL = 'evenwave://sign-in?email=sam%2Bdiary%40example.com&code=01234567';
 const LINK = { email: 'sam+diary@example.com', code: '01234567' };

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { parseSignInLink } from './parseSignInLink';
-import type { EmailProof } from './signIn';
 import { logError } from '../../shared/lib/logError';
 import type { Links } from '../../shared/services/Links';
 import { useServices } from '../../shared/services/servicesContext';
 import type { Unsubscribe } from '../../shared/services/Unsubscribe';
+import { parseSignInLink } from './parseSignInLink';
+import type { EmailProof } from './signIn';
 
 type LinkListener = (link: EmailProof) => void;
 

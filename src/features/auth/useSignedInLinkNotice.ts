@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSignInLink } from './signInLinks';
 import { useToast } from '../../shared/ui/ToastProvider';
+import { useSignInLink } from './signInLinks';
 
 /** Explains why a sign-in link did nothing on a phone that is already signed in. */
 export const useSignedInLinkNotice = (): void => {

@@ -1,5 +1,3 @@
-import { deleteCheckIn, restoreCheckIn, saveCheckIn } from './checkInActions';
-import { readCheckIn, readTagSuggestions } from './checkInQueries';
 import { buildCheckIn, parseLocalTime, USER_ID } from '../../../test/builders';
 import { createTestDevice } from '../../../test/testDevice';
 import { deriveCheckInId } from '../../domain/recordIds';
@@ -7,6 +5,8 @@ import { DEFAULT_TRIGGERS } from '../../domain/tags';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import { checkIns } from '../../shared/database/schema';
 import { readClock } from '../../shared/services/useNow';
+import { deleteCheckIn, restoreCheckIn, saveCheckIn } from './checkInActions';
+import { readCheckIn, readTagSuggestions } from './checkInQueries';
 
 const readAll = (database: AccountDatabase) =>
   database.read(async ({ orm }) => orm.select().from(checkIns));

@@ -1,10 +1,10 @@
-import { readCheckIn } from './checkInQueries';
 import { deriveCheckInId } from '../../domain/recordIds';
 import type { CheckIn, LocalDate } from '../../domain/records';
 import { getLocalDate } from '../../domain/timezones';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import { deleteRecords, saveRecords } from '../../shared/database/localWrites';
 import type { Clock } from '../../shared/services/Clock';
+import { readCheckIn } from './checkInQueries';
 
 export type CheckInAnswers = Omit<CheckIn, 'id' | 'updatedAt' | 'date'>;
 

@@ -2,12 +2,12 @@ import isEqual from 'fast-deep-equal';
 import i18next from 'i18next';
 import { array, number, type NumberSchema, object, type ObjectSchema, string } from 'yup';
 
-import { type CheckInAnswers, EMPTY_ANSWERS } from './checkInActions';
 import { readAmount, writeAmount } from '../../domain/amounts';
 import { LIMITS } from '../../domain/limits';
 import type { LocalDate } from '../../domain/records';
 import { createCheckedTextSchema, createTextSchema } from '../../shared/forms/fieldSchemas';
 import { pickChangedFields } from '../../shared/forms/pickChangedFields';
+import { type CheckInAnswers, EMPTY_ANSWERS } from './checkInActions';
 
 const MAX_SLEEP_HOURS = 24;
 const SCALE_BOUNDS = { min: 1, max: 5 };

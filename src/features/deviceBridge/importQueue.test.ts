@@ -1,4 +1,3 @@
-import { deleteCommittedFiles, eraseAccountFiles, importQueue } from './importQueue';
 import type { DiaryRecords } from '../../../dev/demo/storeDiary';
 import { buildMedication, buildProfile, buildSlot } from '../../../test/builders';
 import { FIXTURE_SNAPSHOT, readQueueFixtures } from '../../../test/deviceFixtures';
@@ -13,6 +12,7 @@ import { doseLogs, events, pendingChanges } from '../../shared/database/schema';
 import { writeSetting } from '../../shared/database/settings';
 import { DEVICE_LABEL } from '../../shared/database/sharedSettings';
 import type { QueueFile } from '../../shared/services/DeviceBridge';
+import { deleteCommittedFiles, eraseAccountFiles, importQueue } from './importQueue';
 
 const createDevice = async (queueFiles: QueueFile[], records: Partial<DiaryRecords> = {}) => {
   const { services, database } = await createTestDevice(

@@ -1,4 +1,3 @@
-import { parseEnvelope, parseQueueFile } from './queueFiles';
 import type { QueueEntry } from '../../domain/deviceFormats';
 import type { DoseLog, Draft } from '../../domain/records';
 import { isValidTimezone } from '../../domain/timezones';
@@ -12,6 +11,7 @@ import { logError } from '../../shared/lib/logError';
 import type { Clock } from '../../shared/services/Clock';
 import type { DeviceBridge, QueueFile } from '../../shared/services/DeviceBridge';
 import type { Services } from '../../shared/services/Services';
+import { parseEnvelope, parseQueueFile } from './queueFiles';
 
 type ImportServices = Pick<Services, 'clock' | 'deviceBridge'>;
 type ImportOutcome = 'imported' | 'duplicate' | 'quarantined' | 'retained';

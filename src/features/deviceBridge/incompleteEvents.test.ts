@@ -1,9 +1,9 @@
-import { dismissIncompleteEvents, readEventsToComplete } from './incompleteEvents';
 import { buildEvent } from '../../../test/builders';
 import { createTestDevice } from '../../../test/testDevice';
 import type { DiaryEvent } from '../../domain/records';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import { saveRecords } from '../../shared/database/localWrites';
+import { dismissIncompleteEvents, readEventsToComplete } from './incompleteEvents';
 
 const readOfferedEvents = (database: AccountDatabase) =>
   database.read(reader => readEventsToComplete(reader, '2027-01-10'));

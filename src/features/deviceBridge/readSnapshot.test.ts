@@ -1,10 +1,10 @@
-import { readSnapshot } from './readSnapshot';
 import type { DiaryRecords } from '../../../dev/demo/storeDiary';
 import { buildDoseLog, buildEvent, buildPlan } from '../../../test/builders';
 import { FIXTURE_SNAPSHOT } from '../../../test/deviceFixtures';
 import { createReminderDevice } from '../../../test/reminderDevice';
 import { writeSetting } from '../../shared/database/settings';
 import { IS_RESTORING } from '../../shared/database/sharedSettings';
+import { readSnapshot } from './readSnapshot';
 
 const PLAN = buildPlan({ timeOfDay: '08:00' });
 const [SLOT] = PLAN.slots;

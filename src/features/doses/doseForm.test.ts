@@ -1,6 +1,6 @@
-import { createDoseSchema, createDoseValues, type DoseFormValues } from './doseForm';
 import { parseLocalTime } from '../../../test/builders';
 import { createTestServices } from '../../../test/testDevice';
+import { createDoseSchema, createDoseValues, type DoseFormValues } from './doseForm';
 
 const SCHEDULED_TIME = parseLocalTime('2027-01-10 08:00');
 

@@ -1,7 +1,6 @@
 import i18next from 'i18next';
 import { array, number, object, type ObjectSchema, string } from 'yup';
 
-import type { DoseDetails, DoseFeeling, DoseOutcome } from './doseLogActions';
 import { readAmount, writeAmount } from '../../domain/amounts';
 import { DAY_MS, toTime } from '../../domain/dates';
 import type { Dose } from '../../domain/doses';
@@ -9,6 +8,7 @@ import { LIMITS } from '../../domain/limits';
 import type { DoseLog } from '../../domain/records';
 import { createAmountSchema, findFutureTimeError } from '../../shared/forms/fieldSchemas';
 import type { Clock } from '../../shared/services/Clock';
+import type { DoseDetails, DoseFeeling, DoseOutcome } from './doseLogActions';
 
 export const DOSE_OUTCOMES = ['taken', 'skipped', 'missed'] as const;
 

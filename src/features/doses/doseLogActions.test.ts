@@ -1,12 +1,4 @@
 import {
-  applyLogChange,
-  editScheduledDose,
-  saveDoseFeeling,
-  saveUnscheduledDose,
-  type ScheduledDoseEdit,
-} from './doseLogActions';
-import { readUnscheduledDose } from './doseQueries';
-import {
   buildDoseLog,
   buildEvent,
   buildMedication,
@@ -20,6 +12,14 @@ import { createUnscheduledLogDraft } from '../../domain/doseLogDrafts';
 import { createRandomId, deriveEmergencyDoseId } from '../../domain/recordIds';
 import type { DoseLog } from '../../domain/records';
 import { readDoseLogs } from '../../shared/database/diaryQueries';
+import {
+  applyLogChange,
+  editScheduledDose,
+  saveDoseFeeling,
+  saveUnscheduledDose,
+  type ScheduledDoseEdit,
+} from './doseLogActions';
+import { readUnscheduledDose } from './doseQueries';
 
 const DATE = '2027-01-10';
 const plan = buildPlan({});

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { applyLogChange, type LogChange } from './doseLogActions';
 import { useDatabaseAction } from '../../shared/database/databaseHooks';
 import { useToast } from '../../shared/ui/ToastProvider';
+import { applyLogChange, type LogChange } from './doseLogActions';
 
 type LogChangeControls = {
   /** Shows `message` with an Undo button that applies `undoChange`. */

@@ -1,10 +1,10 @@
-import { deleteEvent, logSeizureNow, restoreEvent, saveEvent } from './eventActions';
 import { buildEvent } from '../../../test/builders';
 import { MIDAZOLAM, readAllDoseLogs, readAllEvents } from '../../../test/emergencyDiary';
 import { createTestDevice } from '../../../test/testDevice';
 import { deriveEmergencyDoseId } from '../../domain/recordIds';
 import type { DiaryEvent, DoseLog } from '../../domain/records';
 import { saveRecords } from '../../shared/database/localWrites';
+import { deleteEvent, logSeizureNow, restoreEvent, saveEvent } from './eventActions';
 
 const seizure = buildEvent({ emergencyMedId: MIDAZOLAM.id, emergencyDose: 2 });
 const EARLIER_START = '2027-01-09T23:00:00.000Z';

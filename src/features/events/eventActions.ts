@@ -1,4 +1,3 @@
-import { createNewEvent, type EventEdit, mergeEventEdit } from './eventForm';
 import { toTime } from '../../domain/dates';
 import { createUnscheduledLogDraft } from '../../domain/doseLogDrafts';
 import { deriveEmergencyDoseId } from '../../domain/recordIds';
@@ -11,6 +10,7 @@ import { readSetting } from '../../shared/database/settings';
 import { DEVICE_LABEL } from '../../shared/database/sharedSettings';
 import { readLastSeizure } from '../../shared/database/statisticsQueries';
 import type { Clock } from '../../shared/services/Clock';
+import { createNewEvent, type EventEdit, mergeEventEdit } from './eventForm';
 
 const DOUBLE_TAP_INTERVAL_MS = 1000;
 const EMERGENCY_DOSE_FIELDS = ['emergencyMedId', 'emergencyDose', 'startedAt'] as const;

@@ -1,3 +1,7 @@
+import { createFakeClock } from '../../../dev/standIns/FakeClock';
+import { buildEvent, parseLocalTime, TIMEZONE } from '../../../test/builders';
+import { MIDAZOLAM } from '../../../test/emergencyDiary';
+import { HOUR_MS, MINUTE_MS } from '../../domain/dates';
 import {
   applyEventForm,
   createEventSchema,
@@ -5,10 +9,6 @@ import {
   type EventFormValues,
   getEventFormValues,
 } from './eventForm';
-import { createFakeClock } from '../../../dev/standIns/FakeClock';
-import { buildEvent, parseLocalTime, TIMEZONE } from '../../../test/builders';
-import { MIDAZOLAM } from '../../../test/emergencyDiary';
-import { HOUR_MS, MINUTE_MS } from '../../domain/dates';
 
 const NOW = parseLocalTime('2027-01-10 12:00');
 const clock = createFakeClock({ getSystemTime: () => NOW, getSystemTimezone: () => TIMEZONE });

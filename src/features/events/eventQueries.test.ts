@@ -1,9 +1,9 @@
-import { saveEvent } from './eventActions';
-import { readEventSuggestions, readEventSummary, readEventTreatment } from './eventQueries';
 import { buildEvent } from '../../../test/builders';
 import { MIDAZOLAM } from '../../../test/emergencyDiary';
 import { createTestDevice } from '../../../test/testDevice';
 import type { DiaryEvent } from '../../domain/records';
+import { saveEvent } from './eventActions';
+import { readEventSuggestions, readEventSummary, readEventTreatment } from './eventQueries';
 
 /** One event a day, oldest first. */
 const buildEvents = (...eventFields: Partial<DiaryEvent>[]) =>

@@ -1,5 +1,5 @@
-import { describeLastSeizure, isRepeatable } from './lastSeizure';
 import { buildEvent } from '../../../test/builders';
+import { describeLastSeizure, isRepeatable } from './lastSeizure';
 
 test.each([
   ['2027-01-10T00:05:00.000Z', 1, 'Last seizure logged today at 00:05'],

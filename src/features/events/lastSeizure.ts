@@ -1,10 +1,10 @@
 import i18next from 'i18next';
 
-import type { EventSummary } from './eventQueries';
 import { countDaysBetween, toTime } from '../../domain/dates';
 import type { DiaryEvent, LocalDate } from '../../domain/records';
 import { getEventDate } from '../../domain/timezones';
 import { formatTime } from '../../shared/localization/formatDates';
+import type { EventSummary } from './eventQueries';
 
 export const describeLastSeizure = (
   { lastSeizure: seizure, lastDateSeizureCount }: Omit<EventSummary, 'recentEvents'>,

@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
-import { enableHealthSync, HEALTH_SYNC, type HealthSync } from './healthSettings';
-import { readSleepHours } from './sleepHours';
 import type { LocalDate } from '../../domain/records';
 import { useDatabase, useSetting } from '../../shared/database/databaseHooks';
 import { logError } from '../../shared/lib/logError';
 import { useServices } from '../../shared/services/servicesContext';
+import { enableHealthSync, HEALTH_SYNC, type HealthSync } from './healthSettings';
+import { readSleepHours } from './sleepHours';
 
 export const useEnableHealthSync = (): UseMutationResult<HealthSync, Error, void> => {
   const services = useServices();

@@ -1,10 +1,10 @@
-import { enableHealthSync, HEALTH_SYNC } from './healthSettings';
-import { reconcileSamples } from './reconcileSamples';
 import { buildEvent } from '../../../test/builders';
 import { createTestDevice } from '../../../test/testDevice';
 import type { DiaryEvent } from '../../domain/records';
 import { deleteRecords, saveRecords } from '../../shared/database/localWrites';
 import { readSetting, writeSetting } from '../../shared/database/settings';
+import { enableHealthSync, HEALTH_SYNC } from './healthSettings';
+import { reconcileSamples } from './reconcileSamples';
 
 const SEIZURE = buildEvent({ seizureType: 'tonic_clonic', durationSec: 102, notes: 'At work' });
 

@@ -1,7 +1,5 @@
 import { eq } from 'drizzle-orm';
 
-import { HEALTH_SYNC } from './healthSettings';
-import { readSampleChanges, type StoredSample } from './sampleChanges';
 import { toTime } from '../../domain/dates';
 import type { DiaryEvent, Instant } from '../../domain/records';
 import {
@@ -17,6 +15,8 @@ import { getEventTitle } from '../../shared/localization/formatValues';
 import type { HealthStore } from '../../shared/services/HealthStore';
 import type { Services } from '../../shared/services/Services';
 import type { Unsubscribe } from '../../shared/services/Unsubscribe';
+import { HEALTH_SYNC } from './healthSettings';
+import { readSampleChanges, type StoredSample } from './sampleChanges';
 
 type HealthServices = Pick<Services, 'clock' | 'healthStore'>;
 

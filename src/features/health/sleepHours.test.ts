@@ -1,6 +1,6 @@
-import { readSleepHours } from './sleepHours';
 import { parseLocalTime, TIMEZONE } from '../../../test/builders';
 import { createFakeHealthStore } from '../../../test/FakeHealthStore';
+import { readSleepHours } from './sleepHours';
 
 /** `periods` are `[start, end]` pairs of "DD HH:mm" in March 2027. */
 const readHours = (date: string, periods: string[][]) => {

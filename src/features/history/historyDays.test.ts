@@ -1,6 +1,3 @@
-import { groupIntoDays, selectListedDays } from './historyDays';
-import { listHistoryEntries } from './historyEntries';
-import { filterEntries, type HistoryFilter } from './historyFilters';
 import {
   buildCheckIn,
   buildDoseLog,
@@ -8,6 +5,9 @@ import {
   buildPlan,
   parseLocalTime,
 } from '../../../test/builders';
+import { groupIntoDays, selectListedDays } from './historyDays';
+import { listHistoryEntries } from './historyEntries';
+import { filterEntries, type HistoryFilter } from './historyFilters';
 
 const plan = buildPlan(
   { startDate: '2027-01-09' },

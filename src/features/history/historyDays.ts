@@ -1,9 +1,9 @@
-import type { HistoryEntry } from './historyEntries';
-import { getMonthRange, type Month } from './months';
 import { groupBy } from '../../domain/collections';
 import { isInRange } from '../../domain/dates';
 import type { LocalDate } from '../../domain/records';
 import { countSeizures } from '../../domain/statistics/frequency';
+import type { HistoryEntry } from './historyEntries';
+import { getMonthRange, type Month } from './months';
 
 export const MARKERS = ['seizure', 'otherEvent', 'doseTaken', 'doseNotTaken', 'checkIn'] as const;
 

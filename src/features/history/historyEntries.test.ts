@@ -1,5 +1,3 @@
-import { listHistoryEntries } from './historyEntries';
-import { readMonthRecords } from './historyQueries';
 import type { DiaryRecords } from '../../../dev/demo/storeDiary';
 import {
   buildCheckIn,
@@ -14,6 +12,8 @@ import { listDates } from '../../domain/dates';
 import { writeSetting } from '../../shared/database/settings';
 import { IS_RESTORING } from '../../shared/database/sharedSettings';
 import { readClock } from '../../shared/services/useNow';
+import { listHistoryEntries } from './historyEntries';
+import { readMonthRecords } from './historyQueries';
 
 const medication = buildMedication();
 const slot = buildSlot(medication, { startDate: '2027-01-10' });

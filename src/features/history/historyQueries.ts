@@ -1,14 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { ne } from 'drizzle-orm';
 
-import {
-  createCheckInEntry,
-  createEventEntry,
-  type HistoryRecords,
-  sortEntries,
-} from './historyEntries';
-import { getPageRange, type Month, padRange } from './months';
-import { createSearchableNote, type SearchableNote } from './noteSearch';
 import type { Reader } from '../../shared/database/accountDatabase';
 import { useDatabaseQuery } from '../../shared/database/databaseHooks';
 import {
@@ -21,6 +13,14 @@ import {
 import { checkIns, events } from '../../shared/database/schema';
 import { readSetting } from '../../shared/database/settings';
 import { IS_RESTORING } from '../../shared/database/sharedSettings';
+import {
+  createCheckInEntry,
+  createEventEntry,
+  type HistoryRecords,
+  sortEntries,
+} from './historyEntries';
+import { getPageRange, type Month, padRange } from './months';
+import { createSearchableNote, type SearchableNote } from './noteSearch';
 
 const CLUSTER_MARGIN_DAY_COUNT = 2;
 

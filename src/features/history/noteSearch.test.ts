@@ -1,8 +1,8 @@
+import { buildCheckIn, buildEvent } from '../../../test/builders';
+import { createTestDevice } from '../../../test/testDevice';
 import { createEventEntry } from './historyEntries';
 import { readSearchableNotes } from './historyQueries';
 import { createSearchableNote, getExcerpt, searchNotes } from './noteSearch';
-import { buildCheckIn, buildEvent } from '../../../test/builders';
-import { createTestDevice } from '../../../test/testDevice';
 
 const searchNote = (notes: string, searchText: string) =>
   searchNotes([createSearchableNote(createEventEntry(buildEvent({ notes })))], searchText);

@@ -1,12 +1,4 @@
 import {
-  describeDayParts,
-  describeDiaryStart,
-  describeFrequency,
-  describeMood,
-  describeTriggers,
-  describeWeeks,
-} from './summaries';
-import {
   buildPeriod,
   buildProfileCreatedOn,
   buildSeizure,
@@ -15,6 +7,14 @@ import {
 import { countSeizuresByDayPart } from '../../domain/statistics/dayParts';
 import { compareFrequency } from '../../domain/statistics/frequency';
 import { countSeizuresByWeek } from '../../domain/statistics/weeks';
+import {
+  describeDayParts,
+  describeDiaryStart,
+  describeFrequency,
+  describeMood,
+  describeTriggers,
+  describeWeeks,
+} from './summaries';
 
 const events = [buildSeizure('2027-01-05 10:00', { seizureCount: 2 })];
 

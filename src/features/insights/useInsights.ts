@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { type InsightsState, readInsights } from './readInsights';
 import { useDatabaseQuery } from '../../shared/database/databaseHooks';
 import { PERIOD_TABLES } from '../../shared/database/statisticsQueries';
 import { useServices } from '../../shared/services/servicesContext';
 import { readClock, useNow } from '../../shared/services/useNow';
+import { type InsightsState, readInsights } from './readInsights';
 
 /** Computes only while the tab is focused, so that it slows no action on another screen. */
 export const useInsights = (dayCount: number): UseQueryResult<InsightsState> => {

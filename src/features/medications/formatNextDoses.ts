@@ -1,12 +1,12 @@
 import i18next from 'i18next';
 
-import { formatGap } from './formatSchedule';
 import { groupBy } from '../../domain/collections';
 import type { Dose } from '../../domain/doses';
 import type { NextDoses } from '../../domain/planEdits/nextDoses';
 import { formatDateTime } from '../../shared/localization/formatDates';
 import { formatList, joinDetails } from '../../shared/localization/formatValues';
 import type { ClockReading } from '../../shared/services/useNow';
+import { formatGap } from './formatSchedule';
 
 export type NextDosesText = { names: string; doses: string; omissions: string };
 

@@ -1,4 +1,3 @@
-import { createTimeValues, type TimeValues, toDoseTimes, toTimeValues } from './doseTimesForm';
 import { MILLILITRE_UNIT, readAmount, writeAmount } from '../../domain/amounts';
 import { sortBy } from '../../domain/collections';
 import { addDays, ALL_WEEKDAYS, countDaysBetween } from '../../domain/dates';
@@ -7,6 +6,7 @@ import type { MedicationEdit } from '../../domain/planEdits/medicationEdits';
 import type { DayPattern, DoseTime } from '../../domain/planEdits/versions';
 import type { LocalDate, Medication, MedicationCategory, ScheduleSlot } from '../../domain/records';
 import type { Regimen } from '../../domain/regimens';
+import { createTimeValues, type TimeValues, toDoseTimes, toTimeValues } from './doseTimesForm';
 
 export const MASS_UNITS = ['mg', 'mcg', 'g'];
 export const REPEAT_MODES = ['daily', 'weekdays', 'interval'] as const;

@@ -1,6 +1,6 @@
+import { buildMedication } from '../../../test/builders';
 import { createMedicationValues } from './medicationForm';
 import { createMedicationSchema } from './medicationSchema';
-import { buildMedication } from '../../../test/builders';
 
 const VALID_VALUES = createMedicationValues({
   medication: buildMedication(),

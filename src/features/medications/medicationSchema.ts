@@ -1,8 +1,6 @@
 import i18next from 'i18next';
 import { array, object, type ObjectShape, type Schema } from 'yup';
 
-import { createTimesSchema, findYearError } from './doseTimesForm';
-import type { MedicationValues } from './medicationForm';
 import { MILLILITRE_UNIT } from '../../domain/amounts';
 import { LIMITS } from '../../domain/limits';
 import type { LocalDate } from '../../domain/records';
@@ -13,6 +11,8 @@ import {
   findTextError,
 } from '../../shared/forms/fieldSchemas';
 import { formatDate } from '../../shared/localization/formatDates';
+import { createTimesSchema, findYearError } from './doseTimesForm';
+import type { MedicationValues } from './medicationForm';
 
 const HTTPS_URL_PATTERN = /^https:\/\/[^\s/?#]\S*$/i;
 

@@ -1,11 +1,11 @@
-import { createMedicationValues, toMedicationEdit } from './medicationForm';
-import { saveMedication, switchToPhoneTimezone } from './planActions';
 import { buildDoseLog, buildMedication, buildSlot } from '../../../test/builders';
 import { createTime } from '../../../test/planEditing';
 import { createTestDevice } from '../../../test/testDevice';
 import { createRandomId } from '../../domain/recordIds';
 import { readPlan, readProfile } from '../../shared/database/diaryQueries';
 import { pendingChanges } from '../../shared/database/schema';
+import { createMedicationValues, toMedicationEdit } from './medicationForm';
+import { saveMedication, switchToPhoneTimezone } from './planActions';
 
 const medication = buildMedication();
 const medicationId = medication.id;

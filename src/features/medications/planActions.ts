@@ -1,4 +1,3 @@
-import { type PlanRecords, readHasLoggedDose, readPlanRecords } from './planQueries';
 import { indexById } from '../../domain/collections';
 import { applyStepEdit, type StepEdit } from '../../domain/planEdits/doseSteps';
 import { type EditContext, hasFields } from '../../domain/planEdits/editContext';
@@ -11,6 +10,7 @@ import { deleteRecords, saveRecords } from '../../shared/database/localWrites';
 import { type Setting, writeSetting } from '../../shared/database/settings';
 import type { Clock } from '../../shared/services/Clock';
 import { type ClockReading, readClock } from '../../shared/services/useNow';
+import { type PlanRecords, readHasLoggedDose, readPlanRecords } from './planQueries';
 
 /** The phone's zone when it last matched the reminders, or when its user last chose. */
 export const ACCEPTED_TIMEZONE: Setting<string | null> = {

@@ -1,14 +1,6 @@
 import i18next from 'i18next';
 import { object, type Schema } from 'yup';
 
-import {
-  createTimesSchema,
-  findYearError,
-  type TimeValues,
-  toDoseTimes,
-  toTimeValues,
-} from './doseTimesForm';
-import { getStopDate, listUpcomingSteps } from './medicationSummary';
 import { addDays } from '../../domain/dates';
 import { LIMITS } from '../../domain/limits';
 import {
@@ -23,6 +15,14 @@ import type { LocalDate, Medication, Plan } from '../../domain/records';
 import { listChangedSlots } from '../../domain/regimens';
 import { createCheckedTextSchema, createWholeNumberSchema } from '../../shared/forms/fieldSchemas';
 import { formatDate } from '../../shared/localization/formatDates';
+import {
+  createTimesSchema,
+  findYearError,
+  type TimeValues,
+  toDoseTimes,
+  toTimeValues,
+} from './doseTimesForm';
+import { getStopDate, listUpcomingSteps } from './medicationSummary';
 
 export const STEP_KINDS = ['dose', 'stop'] as const;
 

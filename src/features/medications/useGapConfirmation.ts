@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatGap } from './formatSchedule';
-import { prepareEdit } from './planActions';
-import type { PlanRecords } from './planQueries';
 import { getDoseTime, listUnusualGaps } from '../../domain/planEdits/doseGaps';
 import type { EditContext } from '../../domain/planEdits/editContext';
 import type { LocalDate, Plan } from '../../domain/records';
@@ -10,6 +7,9 @@ import { formatDateTime } from '../../shared/localization/formatDates';
 import { useServices } from '../../shared/services/servicesContext';
 import { readClock } from '../../shared/services/useNow';
 import { useConfirm } from '../../shared/ui/ConfirmProvider';
+import { formatGap } from './formatSchedule';
+import { prepareEdit } from './planActions';
+import type { PlanRecords } from './planQueries';
 
 type ConfirmGaps = (
   applyEdit: (plan: Plan, context: EditContext) => Plan,

@@ -3,10 +3,6 @@ import { useEffect, useState } from 'react';
 import { type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
 import { lazy } from 'yup';
 
-import { createMedicationValues, type MedicationValues, toMedicationEdit } from './medicationForm';
-import { createMedicationSchema } from './medicationSchema';
-import { prepareEdit } from './planActions';
-import type { MedicationRecords } from './planQueries';
 import { addDays } from '../../domain/dates';
 import { getStepSchedule } from '../../domain/planEdits/doseSteps';
 import { type EditContext, getLaterDate, hasFields } from '../../domain/planEdits/editContext';
@@ -19,6 +15,10 @@ import { listEditableSlots } from '../../domain/planEdits/runningSeries';
 import type { Medication, Plan } from '../../domain/records';
 import { getRemainingAmount } from '../../domain/supply';
 import { useNow } from '../../shared/services/useNow';
+import { createMedicationValues, type MedicationValues, toMedicationEdit } from './medicationForm';
+import { createMedicationSchema } from './medicationSchema';
+import { prepareEdit } from './planActions';
+import type { MedicationRecords } from './planQueries';
 
 export type MedicationForm = {
   form: UseFormReturn<MedicationValues>;

@@ -1,6 +1,6 @@
-import { downloadExport } from './downloadExport';
 import { USER_ID } from '../../../test/builders';
 import { createTestDevice } from '../../../test/testDevice';
+import { downloadExport } from './downloadExport';
 
 const PENDING = { status: 'pending' };
 const READY = { status: 'ready', url: 'https://example.com/archive', fileName: 'export.zip' };

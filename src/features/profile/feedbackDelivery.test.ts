@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { FEEDBACK_SCHEMA, queueFeedback } from './feedback';
-import { deliverFeedback, startFeedbackDelivery } from './feedbackDelivery';
 import { createTestDevice } from '../../../test/testDevice';
 import { pendingFeedback } from '../../shared/database/schema';
+import { FEEDBACK_SCHEMA, queueFeedback } from './feedback';
+import { deliverFeedback, startFeedbackDelivery } from './feedbackDelivery';
 
 const FEEDBACK = { message: 'The reminders are just right.', rating: 5, appVersion: '1.0.0' };
 

@@ -1,8 +1,8 @@
-import { createDetailsSchema, toDetailsValues } from './profileForms';
-import { saveDetails } from './saveDetails';
 import { buildProfile } from '../../../test/builders';
 import { createTestDevice } from '../../../test/testDevice';
 import { readProfile } from '../../shared/database/diaryQueries';
+import { createDetailsSchema, toDetailsValues } from './profileForms';
+import { saveDetails } from './saveDetails';
 
 const profile = buildProfile({ diagnosis: 'Focal', phone: '07700 900123', actionPlan: 'Call Dad' });
 

@@ -1,8 +1,8 @@
-import { type DetailsValues, toDetailsValues } from './profileForms';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import { readProfile } from '../../shared/database/diaryQueries';
 import { saveRecords } from '../../shared/database/localWrites';
 import type { Clock } from '../../shared/services/Clock';
+import { type DetailsValues, toDetailsValues } from './profileForms';
 
 /** Fields that `changes` leaves out keep their stored value. */
 export const saveDetails = (

@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { downloadExport, type ExportStep } from './downloadExport';
 import { useDatabase } from '../../shared/database/databaseHooks';
 import { logError } from '../../shared/lib/logError';
 import { useServices } from '../../shared/services/servicesContext';
 import type { SharedFile } from '../../shared/services/ShareSheet';
 import { useToast } from '../../shared/ui/ToastProvider';
+import { downloadExport, type ExportStep } from './downloadExport';
 
 export type ExportState =
   | { status: 'idle' }

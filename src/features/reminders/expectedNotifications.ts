@@ -1,4 +1,3 @@
-import { getMedicationNoticeText, getReminderText, type NotificationText } from './reminderText';
 import type { Dose } from '../../domain/doses';
 import { type MedicationNotice, planMedicationNotices } from '../../domain/reminderNotices';
 import { getReminderRange, planReminders } from '../../domain/reminderPlan';
@@ -13,6 +12,7 @@ import {
   type ScheduledNotification,
 } from '../../shared/services/Notifier';
 import type { ClockReading } from '../../shared/services/useNow';
+import { getMedicationNoticeText, getReminderText, type NotificationText } from './reminderText';
 
 /** The time of each planned refill and expiry notice, which keeps a notice from repeating. */
 const NOTICE_TIMES: Setting<Record<string, number>> = { key: 'noticeTimes', defaultValue: {} };

@@ -1,10 +1,10 @@
-import { handleNotificationAction } from './handleNotificationAction';
 import { buildPlan, parseLocalTime, USER_ID } from '../../../test/builders';
 import { createReminderDevice } from '../../../test/reminderDevice';
 import type { Plan } from '../../domain/records';
 import { recordDoseAnswer } from '../../shared/database/doseAnswerWrites';
 import type { NotificationAction } from '../../shared/services/Notifier';
 import { openSessionStore } from '../../shared/session/sessionStore';
+import { handleNotificationAction } from './handleNotificationAction';
 
 const DATE = '2027-01-10';
 

@@ -1,14 +1,14 @@
 import i18next from 'i18next';
 
-import { isReminderId } from './notificationChanges';
-import { isActiveAccount, reconcileReminders } from './reconcileReminders';
-import { reportReminderOpened } from './reminderOpenings';
 import { type DoseAnswer, parseDoseKey } from '../../domain/doseAnswers';
 import { recordDoseAnswer } from '../../shared/database/doseAnswerWrites';
 import { openAccountDatabase } from '../../shared/database/openAccountDatabase';
 import { logError } from '../../shared/lib/logError';
 import type { NotificationAction } from '../../shared/services/Notifier';
 import type { Services } from '../../shared/services/Services';
+import { isReminderId } from './notificationChanges';
+import { isActiveAccount, reconcileReminders } from './reconcileReminders';
+import { reportReminderOpened } from './reminderOpenings';
 
 const SAVE_FAILED_ID = 'dose-save-failed';
 

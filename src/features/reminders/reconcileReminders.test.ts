@@ -1,6 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { startReminders } from './startReminders';
 import {
   buildMedication,
   buildPlan,
@@ -15,6 +14,7 @@ import { saveRecords } from '../../shared/database/localWrites';
 import { writeSetting } from '../../shared/database/settings';
 import { REMINDER_SETTINGS } from '../../shared/database/sharedSettings';
 import { openSessionStore } from '../../shared/session/sessionStore';
+import { startReminders } from './startReminders';
 
 type Device = Awaited<ReturnType<typeof createReminderDevice>>;
 

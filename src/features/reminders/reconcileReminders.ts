@@ -1,11 +1,11 @@
-import { readExpectedNotifications, saveNoticeTimes } from './expectedNotifications';
-import { listNotificationChanges } from './notificationChanges';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import { createSerialTask } from '../../shared/lib/createSerialTask';
+import { getOrCreate } from '../../shared/lib/getOrCreate';
 import type { Services } from '../../shared/services/Services';
 import { readClock } from '../../shared/services/useNow';
 import { openSessionStore } from '../../shared/session/sessionStore';
-import { getOrCreate } from '../../shared/lib/getOrCreate';
+import { readExpectedNotifications, saveNoticeTimes } from './expectedNotifications';
+import { listNotificationChanges } from './notificationChanges';
 
 export type ReminderServices = Pick<Services, 'clock' | 'notifier' | 'secretStore'>;
 
@@ -53,7 +53,8 @@ export const reconcileReminders = (
   services: ReminderServices,
   database: AccountDatabase,
 ): Promise<void> => {
-  const task =
-getOrCreate(tasksByDatabase, database, () => createSerialTask(() => applyExpectedNotifications(services, database)));
+  const task = getOrCreate(tasksByDatabase, database, () =>
+    createSerialTask(() => applyExpectedNotifications(services, database)),
+  );
   return task();
 };

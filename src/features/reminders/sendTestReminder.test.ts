@@ -1,5 +1,5 @@
-import { sendTestReminder } from './sendTestReminder';
 import { createTestDevice } from '../../../test/testDevice';
+import { sendTestReminder } from './sendTestReminder';
 
 test.each([
   ['granted', true, 1],

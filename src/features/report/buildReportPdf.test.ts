@@ -1,7 +1,6 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { readFileSync } from 'node:fs';
 
-import { buildReportPdf } from './buildReportPdf';
 import { SAMPLE_DIARIES } from '../../../dev/demo/sampleDiaries';
 import {
   buildDoseLog,
@@ -16,6 +15,7 @@ import { buildSeizure } from '../../../test/buildPeriod';
 import { extractPdfPages, readTestReportData } from '../../../test/reportDiary';
 import { listDates } from '../../domain/dates';
 import { setRegionSettings } from '../../shared/localization/formatDates';
+import { buildReportPdf } from './buildReportPdf';
 
 const FONT_FILES = {
   regular: new Uint8Array(readFileSync('assets/fonts/Inter-Regular.ttf')),

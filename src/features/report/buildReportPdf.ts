@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 
+import { getRegionSettings } from '../../shared/localization/formatDates';
 import { composeReport } from './content/composeReport';
 import {
   getBodyHeight,
@@ -14,7 +15,6 @@ import type { Band } from './layout/shapes';
 import { createTypesetter } from './layout/text';
 import { createPdfWriter, type FontFiles } from './pdf/pdfWriter';
 import type { ReportData } from './readReportData';
-import { getRegionSettings } from '../../shared/localization/formatDates';
 
 /** The progress at which the layout starts and at which the drawing starts. */
 const LAYOUT_START = 0.2;

@@ -1,8 +1,8 @@
-import { readReportData } from './readReportData';
-import type { ReportOptions } from './reportOptions';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import type { Services } from '../../shared/services/Services';
 import { readClock } from '../../shared/services/useNow';
+import { readReportData } from './readReportData';
+import type { ReportOptions } from './reportOptions';
 
 export type ReportFile = { uri: string; fileName: string };
 

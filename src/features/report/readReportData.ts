@@ -1,4 +1,3 @@
-import { getIncludedSections, type ReportOptions, type ReportSection } from './reportOptions';
 import { addDays, getRangeEndingOn, isInRange } from '../../domain/dates';
 import type { Dose } from '../../domain/doses';
 import type { LocalDate } from '../../domain/records';
@@ -10,6 +9,7 @@ import type { Reader } from '../../shared/database/accountDatabase';
 import { readEvents } from '../../shared/database/diaryQueries';
 import { readPeriod } from '../../shared/database/statisticsQueries';
 import type { ClockReading } from '../../shared/services/useNow';
+import { getIncludedSections, type ReportOptions, type ReportSection } from './reportOptions';
 
 /** The dates on each side of the range from which a cluster can reach into it. */
 const CLUSTER_MARGIN_DAY_COUNT = 2;

@@ -1,14 +1,14 @@
 import i18next from 'i18next';
 import { mixed, number, object, type ObjectSchema, string } from 'yup';
 
+import { countDates, getRangeEndingOn } from '../../domain/dates';
+import type { DateRange, LocalDate } from '../../domain/records';
 import {
   DEFAULT_SECTIONS,
   getIncludedSections,
   type ReportOptions,
   type ReportSections,
 } from './reportOptions';
-import { countDates, getRangeEndingOn } from '../../domain/dates';
-import type { DateRange, LocalDate } from '../../domain/records';
 
 export const PRESET_DAY_COUNTS = [30, 90, 180, 365];
 const DEFAULT_DAY_COUNT = 90;

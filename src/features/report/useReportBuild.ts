@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { createReportFile, type ReportFile } from './createReportFile';
-import type { ReportOptions } from './reportOptions';
 import { useDatabase } from '../../shared/database/databaseHooks';
 import { logError } from '../../shared/lib/logError';
 import { useServices } from '../../shared/services/servicesContext';
+import { createReportFile, type ReportFile } from './createReportFile';
+import type { ReportOptions } from './reportOptions';
 
 type ReportBuild = {
   startBuild: (options: ReportOptions) => void;

@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { ReportFile } from './createReportFile';
 import { logError } from '../../shared/lib/logError';
 import { useServices } from '../../shared/services/servicesContext';
+import type { ReportFile } from './createReportFile';
 
 /**
  * Deletes the file on unmount rather than after sharing, because Android resolves the share

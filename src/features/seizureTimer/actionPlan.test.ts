@@ -1,7 +1,7 @@
-import { actionPlanSchema, readActionPlan, saveActionPlan, toPhoneUrl } from './actionPlan';
 import { buildProfile } from '../../../test/builders';
 import { createTestDevice } from '../../../test/testDevice';
 import { readProfile } from '../../shared/database/diaryQueries';
+import { actionPlanSchema, readActionPlan, saveActionPlan, toPhoneUrl } from './actionPlan';
 
 const values = {
   actionPlan: 'Stay with me.',

@@ -1,3 +1,10 @@
+import { buildMedication } from '../../../test/builders';
+import { MIDAZOLAM, readAllDoseLogs, readAllEvents } from '../../../test/emergencyDiary';
+import { createTestDevice } from '../../../test/testDevice';
+import { HOUR_MS, MINUTE_MS } from '../../domain/dates';
+import { deriveEmergencyDoseId } from '../../domain/recordIds';
+import { readSetting } from '../../shared/database/settings';
+import { saveEvent } from '../events/eventActions';
 import { createTimer, RUNNING_TIMER } from './seizureTimer';
 import {
   deleteTimerDose,
@@ -7,13 +14,6 @@ import {
   stopTimer,
 } from './timerActions';
 import { readEmergencyOptions } from './timerQueries';
-import { buildMedication } from '../../../test/builders';
-import { MIDAZOLAM, readAllDoseLogs, readAllEvents } from '../../../test/emergencyDiary';
-import { createTestDevice } from '../../../test/testDevice';
-import { HOUR_MS, MINUTE_MS } from '../../domain/dates';
-import { deriveEmergencyDoseId } from '../../domain/recordIds';
-import { readSetting } from '../../shared/database/settings';
-import { saveEvent } from '../events/eventActions';
 
 const createTimingDevice = async () => {
   const endedMedication = buildMedication({ category: 'emergency', endDate: '2027-01-09' });

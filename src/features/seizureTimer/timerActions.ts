@@ -1,4 +1,3 @@
-import { RUNNING_TIMER, type SeizureTimer } from './seizureTimer';
 import { SECOND_MS, toInstant, toTime } from '../../domain/dates';
 import { createUnscheduledLogDraft } from '../../domain/doseLogDrafts';
 import { createEventDraft } from '../../domain/eventDrafts';
@@ -9,6 +8,7 @@ import { deleteRecords, saveRecords } from '../../shared/database/localWrites';
 import { readSetting, writeSetting } from '../../shared/database/settings';
 import { DEVICE_LABEL } from '../../shared/database/sharedSettings';
 import type { Clock } from '../../shared/services/Clock';
+import { RUNNING_TIMER, type SeizureTimer } from './seizureTimer';
 
 /** Two records of one medication within this interval are a repeated tap, not a second dose. */
 export const REPEAT_TAP_INTERVAL_SEC = 30;

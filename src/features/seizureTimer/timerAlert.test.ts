@@ -1,9 +1,9 @@
+import { createTestDevice } from '../../../test/testDevice';
+import { MINUTE_MS } from '../../domain/dates';
 import { readActionPlan, saveActionPlan } from './actionPlan';
 import { createTimer } from './seizureTimer';
 import { discardTimer, startTimer } from './timerActions';
 import { createAlertReconciler } from './timerAlert';
-import { createTestDevice } from '../../../test/testDevice';
-import { MINUTE_MS } from '../../domain/dates';
 
 const createAlertingDevice = async () => {
   const device = await createTestDevice();

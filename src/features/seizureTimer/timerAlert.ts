@@ -1,6 +1,5 @@
 import i18next from 'i18next';
 
-import { RUNNING_TIMER } from './seizureTimer';
 import { SECOND_MS } from '../../domain/dates';
 import { type AccountDatabase, watchTables } from '../../shared/database/accountDatabase';
 import { readProfile } from '../../shared/database/diaryQueries';
@@ -10,6 +9,7 @@ import { logError } from '../../shared/lib/logError';
 import { formatDuration } from '../../shared/localization/formatValues';
 import type { Services } from '../../shared/services/Services';
 import type { Unsubscribe } from '../../shared/services/Unsubscribe';
+import { RUNNING_TIMER } from './seizureTimer';
 
 const TIMER_NOTIFICATION_ID = 'seizure-timer';
 

@@ -3,13 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState, Vibration } from 'react-native';
 
-import { createTimer, RUNNING_TIMER, type SeizureTimer } from './seizureTimer';
-import { startTimer } from './timerActions';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import { useDatabase } from '../../shared/database/databaseHooks';
 import { readSetting } from '../../shared/database/settings';
 import { logError } from '../../shared/lib/logError';
 import { useServices } from '../../shared/services/servicesContext';
+import { createTimer, RUNNING_TIMER, type SeizureTimer } from './seizureTimer';
+import { startTimer } from './timerActions';
 
 /** Android alternates delays and pulses. iOS reads each value as a delay before a pulse. */
 const ALERT_VIBRATION_PATTERN_MS = [0, 700, 300, 700, 300, 700];

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { getElapsedSec } from './seizureTimer';
 import { useServices } from '../../shared/services/servicesContext';
+import { getElapsedSec } from './seizureTimer';
 
 /** Under a second, so that timer drift never skips a displayed second. */
 const POLL_INTERVAL_MS = 250;

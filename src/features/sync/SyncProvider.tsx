@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 
-import { startSync } from './startSync';
 import { useDatabase } from '../../shared/database/databaseHooks';
 import { useServices } from '../../shared/services/servicesContext';
 import { useSession } from '../../shared/session/sessionContext';
+import { startSync } from './startSync';
 
 type SyncProviderProps = { children: ReactNode };
 

@@ -1,6 +1,6 @@
-import { readFailedRecords } from './failedRecords';
 import { buildDoseLog, buildEvent, buildPlan } from '../../../test/builders';
 import { createTestAccount } from '../../../test/syncDevices';
+import { readFailedRecords } from './failedRecords';
 
 const { medications, slots } = buildPlan({});
 

@@ -1,8 +1,8 @@
-import { clearPendingVersions } from './pendingChanges';
-import type { WireRecord } from './wireTypes';
 import type { SyncedTable } from '../../domain/records';
 import type { Transaction } from '../../shared/database/accountDatabase';
 import { readVersions, removeRows, replaceRows } from '../../shared/database/recordRows';
+import { clearPendingVersions } from './pendingChanges';
+import type { WireRecord } from './wireTypes';
 
 /** Stores each of the server's records unless the phone's is newer. The server wins a tie. */
 export const mergeServerRecords = async (

@@ -1,14 +1,14 @@
 import { AxiosError } from 'axios';
 
-import { syncInBackground } from './syncInBackground';
-import { HAS_OTHER_DEVICE } from './syncSettings';
-import { readLastSyncTime } from './syncStates';
 import { buildCheckIn, buildDoseLog, buildEvent, buildPlan } from '../../../test/builders';
 import { createTestAccount, SERVER_TIME } from '../../../test/syncDevices';
 import { HOUR_MS, listDates } from '../../domain/dates';
 import { readDoses } from '../../shared/database/diaryQueries';
 import { readSetting, writeSetting } from '../../shared/database/settings';
 import { IS_RESTORING } from '../../shared/database/sharedSettings';
+import { syncInBackground } from './syncInBackground';
+import { HAS_OTHER_DEVICE } from './syncSettings';
+import { readLastSyncTime } from './syncStates';
 
 const RANGE = { from: '2024-01-01', to: '2027-01-10' };
 

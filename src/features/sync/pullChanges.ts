@@ -1,12 +1,12 @@
-import { mergeServerRecords } from './mergeServerRecords';
-import { readCursors, writeCursor, writeLastSyncTime } from './syncStates';
-import type { Page, ServerStatus } from './wireTypes';
 import type { SyncedTable } from '../../domain/records';
 import { type ApiServices, sendRequest } from '../../shared/api/sendRequest';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import type { TableName } from '../../shared/database/schema';
 import { readSetting, writeSetting } from '../../shared/database/settings';
 import { IS_RESTORING } from '../../shared/database/sharedSettings';
+import { mergeServerRecords } from './mergeServerRecords';
+import { readCursors, writeCursor, writeLastSyncTime } from './syncStates';
+import type { Page, ServerStatus } from './wireTypes';
 
 /**
  * Slots create doses, and logs and stops close them. Slots therefore come after both, so that a

@@ -1,9 +1,9 @@
 import { AxiosError } from 'axios';
 
-import { requeueFailedChanges } from './pendingChanges';
-import { RejectedRecordsError } from './syncEngine';
 import { buildDoseLog, buildEvent, buildPlan } from '../../../test/builders';
 import { createTestAccount } from '../../../test/syncDevices';
+import { requeueFailedChanges } from './pendingChanges';
+import { RejectedRecordsError } from './syncEngine';
 
 const NOTHING_PENDING = { pendingCount: 0, failedCount: 0 };
 const ERRORS = { notes: ['Use 2,000 characters or fewer.'] };

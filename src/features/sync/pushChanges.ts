@@ -1,12 +1,12 @@
-import { mergeServerRecords } from './mergeServerRecords';
-import { clearPendingVersions, markVersionFailed, readPendingVersions } from './pendingChanges';
-import type { PushResponse, PushResult, WireRecord } from './wireTypes';
 import { indexById } from '../../domain/collections';
 import { SYNCED_TABLES, type SyncedTable } from '../../domain/records';
 import { ApiError } from '../../shared/api/ApiError';
 import { type ApiServices, sendRequest } from '../../shared/api/sendRequest';
 import type { AccountDatabase, Reader, Transaction } from '../../shared/database/accountDatabase';
 import { readRecords, type RecordVersion } from '../../shared/database/recordRows';
+import { mergeServerRecords } from './mergeServerRecords';
+import { clearPendingVersions, markVersionFailed, readPendingVersions } from './pendingChanges';
+import type { PushResponse, PushResult, WireRecord } from './wireTypes';
 
 const MAX_BATCH_RECORDS = 500;
 /**

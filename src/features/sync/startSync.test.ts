@@ -1,9 +1,9 @@
 import { AxiosError } from 'axios';
 
-import { startSync } from './startSync';
 import { buildEvent } from '../../../test/builders';
 import { createTestAccount } from '../../../test/syncDevices';
 import { MINUTE_MS, SECOND_MS } from '../../domain/dates';
+import { startSync } from './startSync';
 
 const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
 

@@ -1,11 +1,11 @@
-import { readChangeCounts } from './pendingChanges';
-import { getSyncEngine, type SyncServices } from './syncEngine';
 import { MINUTE_MS, SECOND_MS } from '../../domain/dates';
 import { ApiError } from '../../shared/api/ApiError';
 import { type AccountDatabase, watchTables } from '../../shared/database/accountDatabase';
 import { logError } from '../../shared/lib/logError';
 import type { Services } from '../../shared/services/Services';
 import type { Unsubscribe } from '../../shared/services/Unsubscribe';
+import { readChangeCounts } from './pendingChanges';
+import { getSyncEngine, type SyncServices } from './syncEngine';
 
 const FIRST_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = MINUTE_MS;

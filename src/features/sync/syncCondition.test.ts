@@ -1,5 +1,5 @@
-import { getSyncCondition, needsClockNotice } from './syncCondition';
 import { HOUR_MS } from '../../domain/dates';
+import { getSyncCondition, needsClockNotice } from './syncCondition';
 
 it.each([
   [{}, 'upToDate'],

@@ -1,6 +1,6 @@
+import { HOUR_MS, MINUTE_MS } from '../../domain/dates';
 import type { ChangeCounts } from './pendingChanges';
 import type { SyncFailure } from './syncEngine';
-import { HOUR_MS, MINUTE_MS } from '../../domain/dates';
 
 /** An open app syncs each minute, so older data means that a sync was missed. */
 const MAX_DATA_AGE_MS = 2 * MINUTE_MS;

@@ -1,17 +1,17 @@
-import { readChangeCounts } from './pendingChanges';
-import { pullChanges } from './pullChanges';
-import { pushChanges } from './pushChanges';
-import { HAS_OTHER_DEVICE } from './syncSettings';
-import type { ServerStatus } from './wireTypes';
 import { ApiError } from '../../shared/api/ApiError';
 import { type ApiServices, sendRequest } from '../../shared/api/sendRequest';
 import type { AccountDatabase } from '../../shared/database/accountDatabase';
 import { readSetting, writeSetting } from '../../shared/database/settings';
 import { createSerialTask } from '../../shared/lib/createSerialTask';
 import { createStore, type Store } from '../../shared/lib/createStore';
+import { getOrCreate } from '../../shared/lib/getOrCreate';
 import { logError } from '../../shared/lib/logError';
 import type { Services } from '../../shared/services/Services';
-import { getOrCreate } from '../../shared/lib/getOrCreate';
+import { readChangeCounts } from './pendingChanges';
+import { pullChanges } from './pullChanges';
+import { pushChanges } from './pushChanges';
+import { HAS_OTHER_DEVICE } from './syncSettings';
+import type { ServerStatus } from './wireTypes';
 
 export type SyncServices = ApiServices & Pick<Services, 'clock' | 'networkMonitor'>;
 
@@ -116,4 +116,5 @@ const createSyncEngine = (services: SyncServices, database: AccountDatabase): Sy
 const engineCache = new WeakMap<AccountDatabase, SyncEngine>();
 
 /** Screens and background handlers share the one engine that this function caches. */
-export const getSyncEngine = (services: SyncServices, database: AccountDatabase): SyncEngine => getOrCreate(engineCache, database, () => createSyncEngine(services, database));
+export const getSyncEngine = (services: SyncServices, database: AccountDatabase): SyncEngine =>
+  getOrCreate(engineCache, database, () => createSyncEngine(services, database));

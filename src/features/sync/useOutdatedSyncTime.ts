@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
+import { useSetting } from '../../shared/database/databaseHooks';
+import { useNow } from '../../shared/services/useNow';
 import { isDataOutdated } from './syncCondition';
 import { HAS_OTHER_DEVICE } from './syncSettings';
 import { useLastSyncTime, useSyncFailure } from './useSyncStatus';
-import { useSetting } from '../../shared/database/databaseHooks';
-import { useNow } from '../../shared/services/useNow';
 
 /** The sync at launch usually ends within this time, and the doses must not move meanwhile. */
 const GRACE_PERIOD_MS = 1500;

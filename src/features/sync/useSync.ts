@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react';
 
-import { type ChangeCounts, readChangeCounts } from './pendingChanges';
-import { getSyncEngine, type SyncActivity, type SyncEngine } from './syncEngine';
 import { useDatabase, useDatabaseQuery } from '../../shared/database/databaseHooks';
 import { useServices } from '../../shared/services/servicesContext';
+import { type ChangeCounts, readChangeCounts } from './pendingChanges';
+import { getSyncEngine, type SyncActivity, type SyncEngine } from './syncEngine';
 
 const useSyncEngine = (): SyncEngine => getSyncEngine(useServices(), useDatabase());
 

@@ -1,17 +1,17 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { SYNCED_TABLES } from '../../domain/records';
+import { describeApiError } from '../../shared/api/describeApiError';
+import { useDatabase, useDatabaseQuery } from '../../shared/database/databaseHooks';
+import { useIsOnline } from '../../shared/services/useIsOnline';
+import { useToast } from '../../shared/ui/ToastProvider';
 import { type FailedRecord, readFailedRecords } from './failedRecords';
 import { requeueFailedChanges } from './pendingChanges';
 import { getSyncCondition, type SyncCondition } from './syncCondition';
 import { RejectedRecordsError, type SyncFailure } from './syncEngine';
 import { readLastSyncTime } from './syncStates';
 import { useSync, useSyncActivity } from './useSync';
-import { SYNCED_TABLES } from '../../domain/records';
-import { describeApiError } from '../../shared/api/describeApiError';
-import { useDatabase, useDatabaseQuery } from '../../shared/database/databaseHooks';
-import { useIsOnline } from '../../shared/services/useIsOnline';
-import { useToast } from '../../shared/ui/ToastProvider';
 
 export const useSyncFailure = (): SyncFailure | null => {
   const failure = useSyncActivity('failure');

@@ -2,8 +2,8 @@ import { act, render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import ModalDateTimePicker from 'react-native-modal-datetime-picker';
 
-import { DateTimePicker } from './DateTimePicker';
 import { ThemeProvider } from '../../shared/theme/ThemeProvider';
+import { DateTimePicker } from './DateTimePicker';
 
 jest.mock('react-native-modal-datetime-picker', () => jest.fn(() => null));
 

@@ -1,9 +1,9 @@
 import { AxiosError, type AxiosResponse } from 'axios';
 
-import { sendRequest } from './sendRequest';
 import { USER_ID } from '../../../test/builders';
 import { createTestServices } from '../../../test/testDevice';
 import { openSessionStore } from '../session/sessionStore';
+import { sendRequest } from './sendRequest';
 
 const SESSION = { userId: USER_ID, email: 'sam@example.com', token: 'a', isAccountDeleted: false };
 

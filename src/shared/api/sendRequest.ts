@@ -1,8 +1,8 @@
 import { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 
-import { ApiError } from './ApiError';
 import type { Services } from '../services/Services';
 import { openSessionStore } from '../session/sessionStore';
+import { ApiError } from './ApiError';
 
 export type ApiServices = Pick<Services, 'httpClient' | 'secretStore'>;
 

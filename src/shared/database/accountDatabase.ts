@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { runTransaction } from './runTransaction';
-import type { TableName } from './schema';
 import type { SqlConnection } from '../services/SqlDriver';
 import type { Unsubscribe } from '../services/Unsubscribe';
+import { runTransaction } from './runTransaction';
+import type { TableName } from './schema';
 
 /** What a query needs. It sees no uncommitted write of another action. */
 export type Reader = { orm: SqliteRemoteDatabase };

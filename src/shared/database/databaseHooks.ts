@@ -8,10 +8,6 @@ import {
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { AccountDatabase, Reader } from './accountDatabase';
-import { readProfile } from './diaryQueries';
-import type { TableName } from './schema';
-import { readSetting, type Setting, writeSetting } from './settings';
 import type { Profile } from '../../domain/records';
 import { createRequiredContext } from '../lib/createRequiredContext';
 import { logError } from '../lib/logError';
@@ -19,6 +15,10 @@ import type { Clock } from '../services/Clock';
 import { useServices } from '../services/servicesContext';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { useToast } from '../ui/ToastProvider';
+import type { AccountDatabase, Reader } from './accountDatabase';
+import { readProfile } from './diaryQueries';
+import type { TableName } from './schema';
+import { readSetting, type Setting, writeSetting } from './settings';
 
 declare module '@tanstack/react-query' {
   interface Register {

@@ -1,5 +1,9 @@
 import { and, between, desc, eq } from 'drizzle-orm';
 
+import { addDays, isInRange } from '../../domain/dates';
+import { type Dose, listDoses } from '../../domain/doses';
+import type { CheckIn, DateRange, DiaryEvent, DoseLog, Plan, Profile } from '../../domain/records';
+import { getEventDate } from '../../domain/timezones';
 import type { Reader } from './accountDatabase';
 import {
   checkIns,
@@ -10,10 +14,6 @@ import {
   scheduleSlots,
   scheduleStops,
 } from './schema';
-import { addDays, isInRange } from '../../domain/dates';
-import { type Dose, listDoses } from '../../domain/doses';
-import type { CheckIn, DateRange, DiaryEvent, DoseLog, Plan, Profile } from '../../domain/records';
-import { getEventDate } from '../../domain/timezones';
 
 export const PLAN_TABLES = ['medications', 'schedule_slots', 'schedule_stops'] as const;
 export const DOSE_TABLES = [...PLAN_TABLES, 'dose_logs'] as const;

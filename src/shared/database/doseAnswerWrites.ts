@@ -1,14 +1,14 @@
-import type { AccountDatabase, Reader } from './accountDatabase';
-import { readDoses } from './diaryQueries';
-import { saveRecords } from './localWrites';
-import { readSetting } from './settings';
-import { DEVICE_LABEL } from './sharedSettings';
 import { canAnswerDose, type DoseAnswer, type DoseReference } from '../../domain/doseAnswers';
 import { createScheduledLogDraft } from '../../domain/doseLogDrafts';
 import type { Dose } from '../../domain/doses';
 import { createRandomId } from '../../domain/recordIds';
 import type { DoseLog, Draft } from '../../domain/records';
 import type { Clock } from '../services/Clock';
+import type { AccountDatabase, Reader } from './accountDatabase';
+import { readDoses } from './diaryQueries';
+import { saveRecords } from './localWrites';
+import { readSetting } from './settings';
+import { DEVICE_LABEL } from './sharedSettings';
 
 /** Null when neither the plan nor a log holds the dose. */
 export const readDose = async (

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 
+import type { DoseLog, Medication } from '../../domain/records';
 import type { Reader } from './accountDatabase';
 import { doseLogs, medications } from './schema';
-import type { DoseLog, Medication } from '../../domain/records';
 
 /** The emergency medications that are not archived, by name. */
 export const readEmergencyMedications = ({ orm }: Reader): Promise<Medication[]> =>

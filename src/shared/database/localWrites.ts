@@ -1,3 +1,5 @@
+import { toInstant, toTime } from '../../domain/dates';
+import type { Draft, RecordByTable, SyncedTable } from '../../domain/records';
 import type { Transaction } from './accountDatabase';
 import {
   buildVersionInsert,
@@ -6,8 +8,6 @@ import {
   removeRows,
   replaceRows,
 } from './recordRows';
-import { toInstant, toTime } from '../../domain/dates';
-import type { Draft, RecordByTable, SyncedTable } from '../../domain/records';
 
 /** Stamps each id later than its stored version, so an edit wins even when the clock is behind. */
 const queueVersions = async (

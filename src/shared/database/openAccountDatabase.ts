@@ -1,16 +1,17 @@
-import { type AccountDatabase, createAccountDatabase } from './accountDatabase';
-import { migrateDatabase } from './migrateDatabase';
 import { createRandomId } from '../../domain/recordIds';
+import { getOrCreate } from '../lib/getOrCreate';
 import type { Services } from '../services/Services';
 import type { SqlDriver } from '../services/SqlDriver';
-import { getOrCreate } from '../lib/getOrCreate';
+import { type AccountDatabase, createAccountDatabase } from './accountDatabase';
+import { migrateDatabase } from './migrateDatabase';
 
 type StorageServices = Pick<Services, 'secretStore' | 'sqlDriver'>;
 type DatabaseCache = Map<string, Promise<AccountDatabase>>;
 
 const cacheByDriver = new WeakMap<SqlDriver, DatabaseCache>();
 
-const getCache = (sqlDriver: SqlDriver): DatabaseCache => getOrCreate(cacheByDriver, sqlDriver, () => new Map());
+const getCache = (sqlDriver: SqlDriver): DatabaseCache =>
+  getOrCreate(cacheByDriver, sqlDriver, () => new Map());
 
 const getFileName = (userId: string): string => `diary-${userId}.sqlite`;
 const getUnreadableFileName = (userId: string): string => `diary-${userId}.unreadable.sqlite`;
@@ -59,7 +60,8 @@ export const openAccountDatabase = (
     connectDatabase(services, userId).catch(error => {
       cache.delete(userId);
       throw error;
-}));
+    }),
+  );
 };
 
 export const eraseAccountDatabase = async (

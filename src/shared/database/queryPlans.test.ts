@@ -1,9 +1,9 @@
+import { createTestServices } from '../../../test/testDevice';
 import { createAccountDatabase } from './accountDatabase';
 import { readCheckIns, readDoseLogs, readEvents, readLastTakenLog } from './diaryQueries';
 import { readEventDoseLogs } from './emergencyQueries';
 import { migrateDatabase } from './migrateDatabase';
 import { readFirstEntryTime, readLastSeizure } from './statisticsQueries';
-import { createTestServices } from '../../../test/testDevice';
 
 const RANGE = { from: '2027-01-01', to: '2027-01-31' };
 

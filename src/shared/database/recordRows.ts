@@ -1,9 +1,9 @@
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
+import type { Instant, RecordByTable, SyncedTable } from '../../domain/records';
 import type { Reader, Transaction } from './accountDatabase';
 import { SYNCED_TABLE_SCHEMAS, tombstones } from './schema';
-import type { Instant, RecordByTable, SyncedTable } from '../../domain/records';
 
 // Row storage for the synced tables, shared by local writes and sync. Each batch travels as one
 // JSON parameter, so a statement has the same size for one record and for thousands.

@@ -1,5 +1,5 @@
-import type { Setting } from './settings';
 import type { ThemePreference } from '../theme/colors';
+import type { Setting } from './settings';
 
 // The settings that more than one feature reads. A feature declares the others itself.
 

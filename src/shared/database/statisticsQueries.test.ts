@@ -1,4 +1,3 @@
-import { readFirstEntryTime, readLastSeizure, readPeriod } from './statisticsQueries';
 import {
   buildCheckIn,
   buildDoseLog,
@@ -9,6 +8,7 @@ import {
 import { buildSeizure } from '../../../test/buildPeriod';
 import { createTestDevice } from '../../../test/testDevice';
 import { compareFrequency } from '../../domain/statistics/frequency';
+import { readFirstEntryTime, readLastSeizure, readPeriod } from './statisticsQueries';
 
 const readJanuary = async (records: Parameters<typeof createTestDevice>[0]) => {
   const { database } = await createTestDevice(records);

@@ -1,15 +1,5 @@
 import { and, between, desc, eq, sql } from 'drizzle-orm';
 
-import type { Reader } from './accountDatabase';
-import {
-  DOSE_TABLES,
-  readCheckIns,
-  readDoseLogs,
-  readEvents,
-  readPlan,
-  readProfile,
-} from './diaryQueries';
-import { events } from './schema';
 import { addDays, isInRange, toTime } from '../../domain/dates';
 import type { DateRange, DiaryEvent, Instant, LocalDate } from '../../domain/records';
 import {
@@ -20,6 +10,16 @@ import {
   type SeizureTally,
 } from '../../domain/statistics/period';
 import { getEventDate, resolveWallClock } from '../../domain/timezones';
+import type { Reader } from './accountDatabase';
+import {
+  DOSE_TABLES,
+  readCheckIns,
+  readDoseLogs,
+  readEvents,
+  readPlan,
+  readProfile,
+} from './diaryQueries';
+import { events } from './schema';
 
 export const PERIOD_TABLES = [...DOSE_TABLES, 'profiles', 'events', 'check_ins'] as const;
 

@@ -1,7 +1,7 @@
-import { readSupplyRecords } from './supplyQueries';
 import { buildDoseLog, buildMedication, buildSlot } from '../../../test/builders';
 import { createTestDevice } from '../../../test/testDevice';
 import { listSupplies } from '../../domain/supply';
+import { readSupplyRecords } from './supplyQueries';
 
 const TODAY = '2027-01-10';
 const medication = buildMedication({

@@ -1,11 +1,11 @@
 import { and, eq, gt, max, sql, sum } from 'drizzle-orm';
 
-import type { Reader } from './accountDatabase';
-import { readDoseLogs, readPlan } from './diaryQueries';
-import { doseLogs } from './schema';
 import { addDays } from '../../domain/dates';
 import type { Instant, LocalDate } from '../../domain/records';
 import type { SupplyRecords } from '../../domain/supply';
+import type { Reader } from './accountDatabase';
+import { readDoseLogs, readPlan } from './diaryQueries';
+import { doseLogs } from './schema';
 
 /** The phone's date and a schedule's date can be two days apart. */
 const RECENT_DAYS = 2;

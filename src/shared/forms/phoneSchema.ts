@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
-import { createCheckedTextSchema, findTextError } from './fieldSchemas';
 import { LIMITS } from '../../domain/limits';
+import { createCheckedTextSchema, findTextError } from './fieldSchemas';
 
 /** Letters are rejected, because dialling "123 ext 4" as "1234" would reach someone else. */
 const DIALABLE_PATTERN = /^[+(\s]*\d[\d\s().-]*$/;

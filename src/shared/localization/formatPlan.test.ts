@@ -1,5 +1,5 @@
-import { formatDailyAmount, formatDosage, formatDoseChange, formatRegimen } from './formatPlan';
 import { buildMedication, buildSlot } from '../../../test/builders';
+import { formatDailyAmount, formatDosage, formatDoseChange, formatRegimen } from './formatPlan';
 
 const medication = buildMedication();
 const buildRegimen = (amounts, fields = {}) =>

@@ -1,12 +1,12 @@
 import i18next from 'i18next';
 
-import { formatTimeOfDay, formatWeekday, getFirstWeekday } from './formatDates';
-import { formatAmount, formatList, joinDetails } from './formatValues';
 import { groupBy, sortBy } from '../../domain/collections';
 import { ALL_WEEKDAYS } from '../../domain/dates';
 import { type DoseChange, isBackdatedStart } from '../../domain/doseChanges';
 import type { Medication, ScheduleSlot } from '../../domain/records';
 import { getDailyAmount, getFrequencyKey, type Regimen } from '../../domain/regimens';
+import { formatTimeOfDay, formatWeekday, getFirstWeekday } from './formatDates';
+import { formatAmount, formatList, joinDetails } from './formatValues';
 
 type MedicationUnit = Pick<Medication, 'unit' | 'concentrationMgPerMl'>;
 

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
-import { formatNearDate } from './formatDates';
 import type { DateRange, LocalDate } from '../../domain/records';
+import { formatNearDate } from './formatDates';
 
 /** Stands for a figure that the diary cannot give. */
 export const NO_VALUE = '–';

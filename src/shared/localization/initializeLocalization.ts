@@ -1,9 +1,9 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import type { RegionSettings } from '../services/DeviceInfo';
 import { setRegionSettings } from './formatDates';
 import { ENGLISH_RESOURCES } from './resources';
-import type { RegionSettings } from '../services/DeviceInfo';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

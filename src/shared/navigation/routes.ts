@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ProfileParamList } from './profileRoutes';
 import type { EventKind, LocalDate } from '../../domain/records';
+import type { ProfileParamList } from './profileRoutes';
 
 export type TabParamList = {
   Today: undefined;

@@ -1,5 +1,5 @@
-import type { Unsubscribe } from './Unsubscribe';
 import type { SyncedTable } from '../../domain/records';
+import type { Unsubscribe } from './Unsubscribe';
 
 export type LiveUpdateListener = {
   /** Called on each connection. Changes made while disconnected are not replayed. */

@@ -1,6 +1,6 @@
+import { createRequiredContext } from '../lib/createRequiredContext';
 import type { PlatformComponents } from './PlatformComponents';
 import type { Services } from './Services';
-import { createRequiredContext } from '../lib/createRequiredContext';
 
 export const [ServicesProvider, useServices] = createRequiredContext<Services>('services');
 

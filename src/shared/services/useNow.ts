@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import type { Clock } from './Clock';
-import { useServices } from './servicesContext';
 import type { LocalDate } from '../../domain/records';
 import { getLocalDate } from '../../domain/timezones';
+import type { Clock } from './Clock';
+import { useServices } from './servicesContext';
 
 export type ClockReading = { now: number; timezone: string; today: LocalDate };
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import type { Session, SessionStore } from './sessionStore';
 import { createRequiredContext } from '../lib/createRequiredContext';
+import type { Session, SessionStore } from './sessionStore';
 
 export const [SessionStoreProvider, useSessionStore] =
   createRequiredContext<SessionStore>('sessionStore');

@@ -1,6 +1,6 @@
 import { createStore, type Store } from '../lib/createStore';
-import type { SecretStore } from '../services/SecretStore';
 import { getOrCreate } from '../lib/getOrCreate';
+import type { SecretStore } from '../services/SecretStore';
 
 export type Session = {
   userId: string;
@@ -57,8 +57,10 @@ const loadSessionStore = async (secretStore: SecretStore): Promise<SessionStore>
 };
 
 /** Screens and background handlers share the one store that this function caches. */
-export const openSessionStore = (secretStore: SecretStore): Promise<SessionStore> => getOrCreate(storeCache, secretStore, () =>
+export const openSessionStore = (secretStore: SecretStore): Promise<SessionStore> =>
+  getOrCreate(storeCache, secretStore, () =>
     loadSessionStore(secretStore).catch(error => {
       storeCache.delete(secretStore);
       throw error;
-}));
+    }),
+  );

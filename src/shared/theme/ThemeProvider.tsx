@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { createRequiredContext } from '../lib/createRequiredContext';
 import {
   type Colors,
   DARK_COLORS,
@@ -9,7 +10,6 @@ import {
   LIGHT_HEADER_GRADIENT,
   type ThemePreference,
 } from './colors';
-import { createRequiredContext } from '../lib/createRequiredContext';
 
 type Theme = { isDark: boolean; colors: Colors; headerGradient: string[] };
 

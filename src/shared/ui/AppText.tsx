@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { MAX_FONT_SCALE } from './useFontScale';
 import type { ColorName } from '../theme/colors';
 import { type TextVariant, TYPOGRAPHY } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { MAX_FONT_SCALE } from './useFontScale';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import type { IconName } from './icons';
 import type { Medication, MedicationCategory } from '../../domain/records';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADIUS } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
 
 type BadgeProps = { tone: Tone } & ({ icon: IconName } | { initials: string });
 

@@ -1,13 +1,13 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import type { ColorName } from '../theme/colors';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable } from './Touchable';
-import type { ColorName } from '../theme/colors';
-import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 
 type ButtonColors = { background: ColorName; label: ColorName; icon?: ColorName };
 

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable } from './Touchable';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 
 type ChipProps = {
   label: string;

@@ -2,12 +2,12 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Card } from './Card';
 import { createRequiredContext } from '../lib/createRequiredContext';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
 
 type Question = {
   title: string;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import type { IconName } from './icons';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
 
 type EmptyStateProps = {
   icon: IconName;

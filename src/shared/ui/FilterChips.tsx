@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../theme/metrics';
 import { Chip } from './Chip';
 import type { Option } from './Option';
-import { SPACING } from '../theme/metrics';
 
 type FilterChipsProps<Value> = {
   accessibilityLabel: string;

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { type IconName, ICONS } from './icons';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
+import { type IconName, ICONS } from './icons';
 
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 

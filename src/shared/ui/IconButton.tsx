@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon } from './Icon';
-import type { IconName } from './icons';
-import { Touchable } from './Touchable';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Touchable } from './Touchable';
 
 const VARIANTS = {
   plain: { background: 'transparent', icon: 'text' },

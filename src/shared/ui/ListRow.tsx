@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable } from './Touchable';
 import { useFontScale } from './useFontScale';
 import { WrapRow } from './WrapRow';
-import { SPACING } from '../theme/metrics';
 
 const MIN_TEXT_WIDTH = 112;
 

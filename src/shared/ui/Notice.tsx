@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { type Tone, TONE_COLORS } from '../theme/colors';
+import { RADIUS, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import type { IconName } from './icons';
 import { useAnnouncement } from './useAnnouncement';
-import { type Tone, TONE_COLORS } from '../theme/colors';
-import { RADIUS, SPACING } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 
 type NoticeProps = {
   tone: Tone;

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { SPACING } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 
 export const LoadingState = ({ message }: { message?: string }) => {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 type ScreenProps = ScreenHeaderProps & {
   children: ReactNode;

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { WrapRow } from './WrapRow';
-import { SPACING } from '../theme/metrics';
 
 export type ScreenHeaderProps = {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { WrapRow } from './WrapRow';
-import { SPACING } from '../theme/metrics';
 
 type SectionHeaderProps = { title: string; detail?: string };
 

@@ -1,10 +1,10 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import type { Option } from './Option';
 import { Touchable } from './Touchable';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 
 type SegmentedControlProps<Value> = {
   accessibilityLabel: string;

@@ -3,9 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { ThemeProvider } from '../theme/ThemeProvider';
 import { Sheet } from './Sheet';
 import { SheetBackground } from './SheetBackground';
-import { ThemeProvider } from '../theme/ThemeProvider';
 
 jest.mock('@gorhom/bottom-sheet', () => ({ BottomSheetModal: jest.fn(() => null) }));
 

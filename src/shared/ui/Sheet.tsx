@@ -10,12 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RADIUS, SPACING, TRANSITION_MS } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useHiddenBackground } from './SheetBackground';
 import { useAnnouncement } from './useAnnouncement';
-import { RADIUS, SPACING, TRANSITION_MS } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 
 export const IsInsideSheetContext = createContext(false);
 

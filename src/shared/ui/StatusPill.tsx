@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import type { IconName } from './icons';
 import type { DoseStatus } from '../../domain/doses';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
 
 type StatusPillProps = { label: string; tone: Tone; icon?: IconName };
 

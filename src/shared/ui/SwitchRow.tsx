@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../theme/ThemeProvider';
 import type { IconName } from './icons';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
-import { useTheme } from '../theme/ThemeProvider';
 
 type SwitchRowProps = {
   title: string;

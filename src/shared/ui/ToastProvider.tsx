@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createRequiredContext } from '../lib/createRequiredContext';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
-import { createRequiredContext } from '../lib/createRequiredContext';
-import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
 
 type Toast = {
   message: string;

@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeField } from './CodeField';
-import { RequestForm } from './RequestForm';
-import { ResendCodeButton } from './ResendCodeButton';
 import { CODE_LENGTH } from '../../features/auth/authSchemas';
 import { describeAuthError } from '../../features/auth/describeAuthError';
 import { useSignInLink } from '../../features/auth/signInLinks';
 import { AppText } from '../../shared/ui/AppText';
+import { CodeField } from './CodeField';
+import { RequestForm } from './RequestForm';
+import { ResendCodeButton } from './ResendCodeButton';
 
 type CodeFormProps = {
   title: string;

@@ -2,12 +2,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OnboardingStep } from './OnboardingStep';
 import type { Profile } from '../../domain/records';
 import { INTRODUCTION_SCHEMA, toDetailsValues } from '../../features/profile/profileForms';
 import { saveDetails } from '../../features/profile/saveDetails';
 import { useDatabaseAction } from '../../shared/database/databaseHooks';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
+import { OnboardingStep } from './OnboardingStep';
 
 type DetailsOnboardingStepProps = { profile: Profile; onDone: () => void };
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../shared/ui/Button';
 import { useSignOut } from './useSignOut';
 import { WelcomeLayout } from './WelcomeLayout';
-import { Button } from '../../shared/ui/Button';
 
 type ExpiredWelcomeProps = { email: string; onSignIn: () => void };
 

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { FactList } from './FactList';
-import { OnboardingStep } from './OnboardingStep';
 import { logError } from '../../shared/lib/logError';
 import { useServices } from '../../shared/services/servicesContext';
+import { FactList } from './FactList';
+import { OnboardingStep } from './OnboardingStep';
 
 type NotificationsOnboardingStepProps = { onDone: () => void };
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Introduction, type IntroductionProps } from './Introduction';
 import { SPACING } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
+import { Introduction, type IntroductionProps } from './Introduction';
 
 type OnboardingStepProps = IntroductionProps & {
   actionLabel: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Introduction, type IntroductionProps } from './Introduction';
-import { RequestError } from './RequestError';
 import { Button } from '../../shared/ui/Button';
 import { Screen } from '../../shared/ui/Screen';
+import { Introduction, type IntroductionProps } from './Introduction';
+import { RequestError } from './RequestError';
 
 type RequestFormProps = {
   title: string;

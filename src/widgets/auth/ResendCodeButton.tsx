@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestError } from './RequestError';
 import { useCodeRequest } from '../../features/auth/authHooks';
 import { Button } from '../../shared/ui/Button';
 import { Notice } from '../../shared/ui/Notice';
+import { RequestError } from './RequestError';
 
 /** An address gets few codes an hour, and each one cancels the one before. */
 const RESEND_COOLDOWN_MS = 30_000;

@@ -2,9 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CheckInDateField } from './CheckInDateField';
-import { CheckInFields } from './CheckInFields';
-import { DeleteCheckInButton } from './DeleteCheckInButton';
 import type { LocalDate } from '../../domain/records';
 import { EMPTY_ANSWERS, saveCheckIn } from '../../features/checkIns/checkInActions';
 import {
@@ -22,6 +19,9 @@ import { Card } from '../../shared/ui/Card';
 import { FieldError } from '../../shared/ui/fields/Field';
 import { Inset, Screen } from '../../shared/ui/Screen';
 import { useToast } from '../../shared/ui/ToastProvider';
+import { CheckInDateField } from './CheckInDateField';
+import { CheckInFields } from './CheckInFields';
+import { DeleteCheckInButton } from './DeleteCheckInButton';
 
 type CheckInFormProps = CheckInToEdit & {
   date: LocalDate;

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { HealthProblemNotice } from './HealthProblemNotice';
-import { WatchStatusRow } from './WatchStatusRow';
 import { useEnableHealthSync } from '../../features/health/healthHooks';
 import { HEALTH_SYNC } from '../../features/health/healthSettings';
 import { useSetting, useWriteSetting } from '../../shared/database/databaseHooks';
@@ -9,6 +7,8 @@ import { ListCard } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Section } from '../../shared/ui/Section';
 import { SwitchRow } from '../../shared/ui/SwitchRow';
+import { HealthProblemNotice } from './HealthProblemNotice';
+import { WatchStatusRow } from './WatchStatusRow';
 
 export const DeviceSettings = () => {
   const { t } = useTranslation(['devices', 'health']);

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { HealthProblemNotice } from './HealthProblemNotice';
 import { useEnableHealthSync } from '../../features/health/healthHooks';
 import { FactList } from '../auth/FactList';
 import { OnboardingStep } from '../auth/OnboardingStep';
+import { HealthProblemNotice } from './HealthProblemNotice';
 
 type HealthOnboardingStepProps = { onDone: () => void };
 

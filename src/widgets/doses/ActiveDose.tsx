@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DoseButtons } from './DoseButtons';
-import { DoseFeelingSheet } from './DoseFeelingSheet';
-import { DoseRow } from './DoseRow';
 import { type Dose, isDoseOpen } from '../../domain/doses';
 import { formatDayTime } from '../../features/doses/doseText';
 import type { ClockReading } from '../../shared/services/useNow';
+import { DoseButtons } from './DoseButtons';
+import { DoseFeelingSheet } from './DoseFeelingSheet';
+import { DoseRow } from './DoseRow';
 
 type ActiveDoseProps = { dose: Dose; clock: ClockReading; onOpenDetails: () => void };
 

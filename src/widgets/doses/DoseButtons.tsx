@@ -15,8 +15,8 @@ import { CONTROL_HEIGHT, SPACING } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
-import { WrapRow } from '../../shared/ui/WrapRow';
 import { useFontScale } from '../../shared/ui/useFontScale';
+import { WrapRow } from '../../shared/ui/WrapRow';
 
 const MIN_LOG_WIDTH = 56;
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FeelingFields } from './FeelingFields';
 import type { DoseLog } from '../../domain/records';
 import { type DoseFeeling, saveDoseFeeling } from '../../features/doses/doseLogActions';
 import { useDatabaseAction } from '../../shared/database/databaseHooks';
@@ -9,6 +8,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { FieldError } from '../../shared/ui/fields/Field';
 import { Sheet } from '../../shared/ui/Sheet';
+import { FeelingFields } from './FeelingFields';
 
 type DoseFeelingSheetProps = { log: DoseLog; medicationName: string; onClose: () => void };
 

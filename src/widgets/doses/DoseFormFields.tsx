@@ -1,7 +1,6 @@
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FeelingFields } from './FeelingFields';
 import { readAmount } from '../../domain/amounts';
 import type { Medication } from '../../domain/records';
 import type { DoseFormValues } from '../../features/doses/doseForm';
@@ -13,6 +12,7 @@ import { Chip } from '../../shared/ui/Chip';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeFields';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { FeelingFields } from './FeelingFields';
 
 type DoseFormFieldsProps = {
   control: Control<DoseFormValues>;

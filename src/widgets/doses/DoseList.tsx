@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ActiveDose } from './ActiveDose';
-import { DoseRow } from './DoseRow';
-import { FinishedDoseGroup } from './FinishedDoseGroup';
-import { UnscheduledDoseRow } from './UnscheduledDoseRow';
 import type { Dose } from '../../domain/doses';
 import type { Medication } from '../../domain/records';
 import { splitDoseSections } from '../../domain/todayDoses';
@@ -13,6 +9,10 @@ import type { ClockReading } from '../../shared/services/useNow';
 import { Badge } from '../../shared/ui/Badge';
 import { ListCard } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
+import { ActiveDose } from './ActiveDose';
+import { DoseRow } from './DoseRow';
+import { FinishedDoseGroup } from './FinishedDoseGroup';
+import { UnscheduledDoseRow } from './UnscheduledDoseRow';
 
 type DoseListProps = { doses: Dose[]; medications: Medication[]; clock: ClockReading };
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { DoseState } from './DoseRow';
 import { listTakenLogs } from '../../domain/doseAnswers';
 import type { Dose } from '../../domain/doses';
 import { describeLog, describeLogDevice } from '../../features/doses/doseText';
@@ -14,6 +13,7 @@ import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Notice } from '../../shared/ui/Notice';
 import { DOSE_STATUS_APPEARANCE } from '../../shared/ui/StatusPill';
+import { DoseState } from './DoseRow';
 
 type DoseLogCardProps = { dose: Dose };
 

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DoseRow } from './DoseRow';
 import type { Dose } from '../../domain/doses';
 import type { DoseGroup } from '../../domain/todayDoses';
 import { summarizeLogs } from '../../features/doses/doseText';
@@ -11,6 +10,7 @@ import { RADIUS, SPACING } from '../../shared/theme/metrics';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { Badge } from '../../shared/ui/Badge';
 import { ListRow } from '../../shared/ui/ListRow';
+import { DoseRow } from './DoseRow';
 
 type FinishedDoseGroupProps = {
   group: DoseGroup;

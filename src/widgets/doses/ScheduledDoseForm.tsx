@@ -2,9 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DoseFormFields } from './DoseFormFields';
-import { DoseFormScreen } from './DoseFormScreen';
-import { DoseLogCard } from './DoseLogCard';
 import { DAY_MS } from '../../domain/dates';
 import type { Dose } from '../../domain/doses';
 import {
@@ -19,6 +16,9 @@ import { useDatabaseAction } from '../../shared/database/databaseHooks';
 import { useServices } from '../../shared/services/servicesContext';
 import { Inset } from '../../shared/ui/Screen';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
+import { DoseFormFields } from './DoseFormFields';
+import { DoseFormScreen } from './DoseFormScreen';
+import { DoseLogCard } from './DoseLogCard';
 
 type ScheduledDoseFormProps = { dose: Dose };
 

@@ -2,9 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { DoseFormFields } from './DoseFormFields';
-import { DoseFormScreen } from './DoseFormScreen';
-import { UnscheduledDoseSummary } from './UnscheduledDoseSummary';
 import { createRandomId } from '../../domain/recordIds';
 import {
   createDoseSchema,
@@ -17,6 +14,9 @@ import { saveUnscheduledDose } from '../../features/doses/doseLogActions';
 import type { UnscheduledDoseRecords } from '../../features/doses/doseQueries';
 import { useDatabaseAction } from '../../shared/database/databaseHooks';
 import { useServices } from '../../shared/services/servicesContext';
+import { DoseFormFields } from './DoseFormFields';
+import { DoseFormScreen } from './DoseFormScreen';
+import { UnscheduledDoseSummary } from './UnscheduledDoseSummary';
 
 type UnscheduledDoseFormProps = { title: string; records: UnscheduledDoseRecords };
 

@@ -2,10 +2,6 @@ import { memo } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EventTimeFields } from './EventTimeFields';
-import { SeizureDetailsCard } from './SeizureDetailsCard';
-import { SeizureTypeField } from './SeizureTypeField';
-import { TreatmentCard } from './TreatmentCard';
 import { type DiaryEvent, type Draft, EVENT_KINDS } from '../../domain/records';
 import { DEFAULT_TRIGGERS } from '../../domain/tags';
 import { type EventFormValues, hasTreatmentFields } from '../../features/events/eventForm';
@@ -17,6 +13,10 @@ import { TagField } from '../../shared/ui/fields/TagField';
 import { Notice } from '../../shared/ui/Notice';
 import { Inset } from '../../shared/ui/Screen';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
+import { EventTimeFields } from './EventTimeFields';
+import { SeizureDetailsCard } from './SeizureDetailsCard';
+import { SeizureTypeField } from './SeizureTypeField';
+import { TreatmentCard } from './TreatmentCard';
 
 type EventFieldsProps = { control: Control<EventFormValues>; event: Draft<DiaryEvent> };
 

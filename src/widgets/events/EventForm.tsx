@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EventFields } from './EventFields';
 import type { DiaryEvent, Draft } from '../../domain/records';
 import { deleteEvent, restoreEvent, saveEvent } from '../../features/events/eventActions';
 import {
@@ -20,6 +19,7 @@ import { Button } from '../../shared/ui/Button';
 import { FieldError } from '../../shared/ui/fields/Field';
 import { Inset, Screen } from '../../shared/ui/Screen';
 import { useToast } from '../../shared/ui/ToastProvider';
+import { EventFields } from './EventFields';
 
 type EventFormProps = { event: Draft<DiaryEvent>; isNew: boolean };
 

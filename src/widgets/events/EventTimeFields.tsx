@@ -7,8 +7,8 @@ import type { EventFormValues } from '../../features/events/eventForm';
 import { useNow } from '../../shared/services/useNow';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeFields';
 import { FormDurationField } from '../../shared/ui/fields/FormDurationField';
-import { WrapRow } from '../../shared/ui/WrapRow';
 import { useFontScale } from '../../shared/ui/useFontScale';
+import { WrapRow } from '../../shared/ui/WrapRow';
 
 /** Gives the minutes and the seconds a full touch target each, at the default text size. */
 const DURATION_WIDTH = 152;

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { LogAnotherButton } from './LogAnotherButton';
 import { useEventSummary } from '../../features/events/eventQueries';
 import { describeLastSeizure, isRepeatable } from '../../features/events/lastSeizure';
 import { useSetting } from '../../shared/database/databaseHooks';
@@ -8,6 +7,7 @@ import { IS_RESTORING } from '../../shared/database/sharedSettings';
 import { useToday } from '../../shared/services/useNow';
 import { SPACING, TYPOGRAPHY } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
+import { LogAnotherButton } from './LogAnotherButton';
 
 /** When the last seizure was, with a button that repeats a recent one. It sits on the gradient. */
 export const LastSeizureSummary = () => {

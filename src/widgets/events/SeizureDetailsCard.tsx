@@ -3,13 +3,13 @@ import { type Control, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FormSwitchRow } from './FormSwitchRow';
 import type { DiaryEvent, Draft } from '../../domain/records';
 import type { EventFormValues } from '../../features/events/eventForm';
 import { SPACING } from '../../shared/theme/metrics';
 import { ListCard } from '../../shared/ui/Card';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { ListRow } from '../../shared/ui/ListRow';
+import { FormSwitchRow } from './FormSwitchRow';
 
 type SeizureDetailsCardProps = { control: Control<EventFormValues>; event: Draft<DiaryEvent> };
 

@@ -3,8 +3,6 @@ import { memo } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EmergencyDoseField } from './EmergencyDoseField';
-import { FormSwitchRow } from './FormSwitchRow';
 import { toTime } from '../../domain/dates';
 import type { DiaryEvent, Draft } from '../../domain/records';
 import type { EventFormValues } from '../../features/events/eventForm';
@@ -14,6 +12,8 @@ import { formatAmount, joinDetails } from '../../shared/localization/formatValue
 import { ListCard } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
 import { QueryView } from '../../shared/ui/QueryView';
+import { EmergencyDoseField } from './EmergencyDoseField';
+import { FormSwitchRow } from './FormSwitchRow';
 
 type TreatmentCardProps = { control: Control<EventFormValues>; event: Draft<DiaryEvent> };
 

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
-import { MARKER_SIZE, MarkerShape } from './MarkerShape';
 import type { LocalDate } from '../../domain/records';
 import type { HistoryDay } from '../../features/history/historyDays';
 import { getMonth, type Month } from '../../features/history/months';
@@ -12,6 +11,7 @@ import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from '../../shared/theme/metri
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { AppText } from '../../shared/ui/AppText';
 import { Touchable } from '../../shared/ui/Touchable';
+import { MARKER_SIZE, MarkerShape } from './MarkerShape';
 
 export type CalendarState = {
   month: Month;

@@ -3,13 +3,13 @@ import { type ReactNode, type Ref, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EntryRow } from './EntryRow';
 import type { LocalDate } from '../../domain/records';
 import type { HistoryDay } from '../../features/history/historyDays';
 import type { HistoryEntry } from '../../features/history/historyEntries';
 import { RADIUS, SPACING } from '../../shared/theme/metrics';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { Divider } from '../../shared/ui/Card';
+import { EntryRow } from './EntryRow';
 
 /** A month change renders every mounted row, so few are kept beyond the screen. */
 const DRAW_DISTANCE = 200;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { DoseEntryRow } from './DoseEntryRow';
 import type { LocalDate } from '../../domain/records';
 import type { HistoryEntry } from '../../features/history/historyEntries';
 import { getExcerpt } from '../../features/history/noteSearch';
@@ -11,6 +10,7 @@ import { Badge } from '../../shared/ui/Badge';
 import { ListRow } from '../../shared/ui/ListRow';
 import { CheckInRow } from '../checkIns/CheckInRow';
 import { EventRow } from '../events/EventRow';
+import { DoseEntryRow } from './DoseEntryRow';
 
 const NoteExcerpt = ({ note, searchText }: { note: string; searchText?: string }) =>
   note === '' ? null : (

@@ -2,9 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
-import { CalendarDay, type CalendarState, CalendarStateProvider } from './CalendarDay';
-import { MarkerShape } from './MarkerShape';
-import { MonthNavigation } from './MonthNavigation';
 import { ALL_WEEKDAYS } from '../../domain/dates';
 import { MARKERS } from '../../features/history/historyDays';
 import type { Month } from '../../features/history/months';
@@ -14,6 +11,9 @@ import { SPACING } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { CalendarDay, type CalendarState, CalendarStateProvider } from './CalendarDay';
+import { MarkerShape } from './MarkerShape';
+import { MonthNavigation } from './MonthNavigation';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 

@@ -3,11 +3,6 @@ import { memo, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DayHeader } from './DayHeader';
-import { DayList, type DayListItem } from './DayList';
-import { EmptyMonth } from './EmptyMonth';
-import { MonthCalendar } from './MonthCalendar';
-import { SelectedDayActions } from './SelectedDayActions';
 import type { LocalDate } from '../../domain/records';
 import { groupIntoDays, selectListedDays } from '../../features/history/historyDays';
 import { listHistoryEntries } from '../../features/history/historyEntries';
@@ -24,6 +19,11 @@ import { SPACING } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
 import { FilterChips } from '../../shared/ui/FilterChips';
 import { Notice } from '../../shared/ui/Notice';
+import { DayHeader } from './DayHeader';
+import { DayList, type DayListItem } from './DayList';
+import { EmptyMonth } from './EmptyMonth';
+import { MonthCalendar } from './MonthCalendar';
+import { SelectedDayActions } from './SelectedDayActions';
 
 export type HistoryView = { month: Month; selectedDate: LocalDate | null; filter: HistoryFilter };
 

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MonthPicker } from './MonthPicker';
 import { LIMITS } from '../../domain/limits';
 import type { LocalDate } from '../../domain/records';
 import { addMonths, getMonth, getYear, type Month } from '../../features/history/months';
@@ -14,6 +13,7 @@ import { IconButton } from '../../shared/ui/IconButton';
 import { Sheet } from '../../shared/ui/Sheet';
 import { Touchable } from '../../shared/ui/Touchable';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
+import { MonthPicker } from './MonthPicker';
 
 type MonthNavigationProps = { month: Month; today: LocalDate; onChange: (month: Month) => void };
 

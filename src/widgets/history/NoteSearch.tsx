@@ -2,8 +2,6 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DayHeader } from './DayHeader';
-import { DayList } from './DayList';
 import { groupIntoDays } from '../../features/history/historyDays';
 import { useSearchableNotes } from '../../features/history/historyQueries';
 import { type SearchableNote, searchNotes } from '../../features/history/noteSearch';
@@ -13,6 +11,8 @@ import { AppText } from '../../shared/ui/AppText';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { TextField } from '../../shared/ui/fields/TextField';
 import { QueryView } from '../../shared/ui/QueryView';
+import { DayHeader } from './DayHeader';
+import { DayList } from './DayList';
 
 type SearchResultsProps = { notes: SearchableNote[]; searchText: string };
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { InsightCard } from './InsightCard';
-import { ValueRow } from './ValueRow';
 import type { Insights } from '../../domain/statistics/insights';
 import { describeAdherence } from '../../features/insights/summaries';
 import { formatPercent } from '../../shared/localization/formatStatistics';
+import { InsightCard } from './InsightCard';
+import { ValueRow } from './ValueRow';
 
 type AdherenceCardProps = { insights: Insights };
 

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ExpandableList } from './ExpandableList';
-import { InsightCard } from './InsightCard';
-import { ValueRow } from './ValueRow';
 import type { LocalDate } from '../../domain/records';
 import type { DoseChangeComparison } from '../../domain/statistics/doseChangeComparison';
 import { describeDoseChange, formatDatedChange } from '../../features/insights/summaries';
@@ -14,6 +11,9 @@ import { joinDetails } from '../../shared/localization/formatValues';
 import { SPACING } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Divider } from '../../shared/ui/Card';
+import { ExpandableList } from './ExpandableList';
+import { InsightCard } from './InsightCard';
+import { ValueRow } from './ValueRow';
 
 const COLLAPSED_CHANGE_COUNT = 2;
 const SIDES = [

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { WeeklyChart } from './WeeklyChart';
 import type { SeizureType } from '../../domain/records';
 import { listChangeMarkers } from '../../domain/statistics/chartLayout';
 import type { Insights } from '../../domain/statistics/insights';
@@ -14,6 +13,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { FilterChips } from '../../shared/ui/FilterChips';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { WeeklyChart } from './WeeklyChart';
 
 const CHART_HEIGHT = 112;
 

@@ -1,6 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countDates } from '../../domain/dates';
+import type { Insights } from '../../domain/statistics/insights';
+import type { LastSeizure } from '../../features/insights/readInsights';
+import { AppText } from '../../shared/ui/AppText';
+import { Inset } from '../../shared/ui/Screen';
 import { AdherenceCard } from './AdherenceCard';
 import { DoseChangesCard } from './DoseChangesCard';
 import { FrequencyCard } from './FrequencyCard';
@@ -10,11 +15,6 @@ import { SeizureDetailsCard } from './SeizureDetailsCard';
 import { SideEffectsCard } from './SideEffectsCard';
 import { TimeOfDayCard } from './TimeOfDayCard';
 import { TriggersCard } from './TriggersCard';
-import { countDates } from '../../domain/dates';
-import type { Insights } from '../../domain/statistics/insights';
-import type { LastSeizure } from '../../features/insights/readInsights';
-import { AppText } from '../../shared/ui/AppText';
-import { Inset } from '../../shared/ui/Screen';
 
 type InsightCardsProps = { insights: Insights; lastSeizure: LastSeizure | null };
 

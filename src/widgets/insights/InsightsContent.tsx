@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InsightCards } from './InsightCards';
-import { LockedInsights } from './LockedInsights';
 import { useInsights } from '../../features/insights/useInsights';
 import { QueryView } from '../../shared/ui/QueryView';
 import { Inset } from '../../shared/ui/Screen';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
+import { InsightCards } from './InsightCards';
+import { LockedInsights } from './LockedInsights';
 
 const RANGE_DAY_COUNTS = [30, 90, 365];
 

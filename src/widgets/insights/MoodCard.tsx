@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { InsightCard } from './InsightCard';
-import { ValueRow } from './ValueRow';
 import type { MoodComparison } from '../../domain/statistics/mood';
 import { describeMood } from '../../features/insights/summaries';
+import { InsightCard } from './InsightCard';
+import { ValueRow } from './ValueRow';
 
 const MAX_MOOD = 5;
 const DAY_GROUPS = [

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { InsightCard } from './InsightCard';
-import { ValueRow } from './ValueRow';
 import type { Insights } from '../../domain/statistics/insights';
 import { describeDurations } from '../../features/insights/summaries';
 import { formatDuration } from '../../shared/localization/formatValues';
+import { InsightCard } from './InsightCard';
+import { ValueRow } from './ValueRow';
 
 type SeizureDetailsCardProps = { insights: Insights };
 

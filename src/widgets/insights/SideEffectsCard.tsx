@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { ExpandableList } from './ExpandableList';
-import { InsightCard } from './InsightCard';
-import { ValueRow } from './ValueRow';
-import { WeeklyChart } from './WeeklyChart';
 import type { LocalDate } from '../../domain/records';
 import type { SideEffectSummary } from '../../domain/statistics/sideEffects';
 import { describeSideEffects } from '../../features/insights/summaries';
 import { getTagLabel } from '../../shared/localization/formatValues';
+import { ExpandableList } from './ExpandableList';
+import { InsightCard } from './InsightCard';
+import { ValueRow } from './ValueRow';
+import { WeeklyChart } from './WeeklyChart';
 
 const CHART_HEIGHT = 64;
 const COLLAPSED_SIDE_EFFECT_COUNT = 5;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { InsightCard } from './InsightCard';
-import { ValueRow } from './ValueRow';
 import type { DayPartCount } from '../../domain/statistics/dayParts';
 import { countSeizures } from '../../domain/statistics/frequency';
 import { describeDayParts } from '../../features/insights/summaries';
 import { formatTimeOfDay } from '../../shared/localization/formatDates';
+import { InsightCard } from './InsightCard';
+import { ValueRow } from './ValueRow';
 
 type TimeOfDayCardProps = { dayParts: DayPartCount[] };
 

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ExpandableList } from './ExpandableList';
-import { InsightCard } from './InsightCard';
-import { ValueRow } from './ValueRow';
 import type { Insights } from '../../domain/statistics/insights';
 import type { DayGroup } from '../../domain/statistics/triggers';
 import { describeTriggers, getSeizureDayShare } from '../../features/insights/summaries';
@@ -13,8 +10,11 @@ import { SPACING } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { Divider } from '../../shared/ui/Card';
 import { ProgressBar } from '../../shared/ui/ProgressBar';
-import { WrapRow } from '../../shared/ui/WrapRow';
 import { useFontScale } from '../../shared/ui/useFontScale';
+import { WrapRow } from '../../shared/ui/WrapRow';
+import { ExpandableList } from './ExpandableList';
+import { InsightCard } from './InsightCard';
+import { ValueRow } from './ValueRow';
 
 const COLLAPSED_TRIGGER_COUNT = 3;
 const LABEL_WIDTH = 52;

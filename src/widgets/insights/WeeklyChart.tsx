@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { ChangeLines, ChartLegend, MARKER_SIZE } from './ChartMarkers';
 import type { LocalDate } from '../../domain/records';
 import {
   AXIS_SECTION_COUNT,
@@ -16,6 +15,7 @@ import { type Tone, TONE_COLORS } from '../../shared/theme/colors';
 import { SPACING } from '../../shared/theme/metrics';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { AppText } from '../../shared/ui/AppText';
+import { ChangeLines, ChartLegend, MARKER_SIZE } from './ChartMarkers';
 
 const AXIS_FONT_SIZE = 12;
 const MAX_BAR_WIDTH = 36;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { RegimenRow } from './RegimenRow';
 import { isBackdatedStart, listMedicationChanges } from '../../domain/doseChanges';
 import type { Medication, Plan } from '../../domain/records';
 import { formatPeriod } from '../../features/medications/formatSchedule';
@@ -13,6 +12,7 @@ import { ListCard } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Inset } from '../../shared/ui/Screen';
 import { Section } from '../../shared/ui/Section';
+import { RegimenRow } from './RegimenRow';
 
 const PERIODS = [
   { name: 'planned', tone: 'accent' },

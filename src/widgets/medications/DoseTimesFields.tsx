@@ -10,8 +10,8 @@ import { Button } from '../../shared/ui/Button';
 import { TimeField } from '../../shared/ui/fields/DateTimeFields';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { IconButton } from '../../shared/ui/IconButton';
-import { WrapRow } from '../../shared/ui/WrapRow';
 import { useFontScale } from '../../shared/ui/useFontScale';
+import { WrapRow } from '../../shared/ui/WrapRow';
 
 const MIN_FIELD_WIDTH = 124;
 

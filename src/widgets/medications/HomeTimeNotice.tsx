@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TravelChoices } from './TravelChoices';
 import { findHomeTimezone } from '../../domain/planEdits/travel';
 import { formatZoneName } from '../../features/medications/formatSchedule';
 import { usePlanRecords } from '../../features/medications/planQueries';
 import { useNow } from '../../shared/services/useNow';
 import { ListCard } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
+import { TravelChoices } from './TravelChoices';
 
 /** Says which zone the listed times are in, and offers the switch again after "keep". */
 export const HomeTimeNotice = () => {

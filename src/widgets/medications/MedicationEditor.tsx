@@ -2,13 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DoseTimesFields } from './DoseTimesFields';
-import { FirstDosePreview } from './FirstDosePreview';
-import { MedicationActions } from './MedicationActions';
-import { DatesCard, LinkCard, SupplyCard } from './OptionalCards';
-import { ProductFields } from './ProductFields';
-import { RepeatFields } from './RepeatFields';
-import { RestoreButton } from './RestoreButton';
 import { applyMedicationEdit } from '../../domain/planEdits/medicationEdits';
 import { getUnitLabel } from '../../features/medications/formatSchedule';
 import type { MedicationValues } from '../../features/medications/medicationForm';
@@ -30,6 +23,13 @@ import { Notice } from '../../shared/ui/Notice';
 import { Screen } from '../../shared/ui/Screen';
 import { Section } from '../../shared/ui/Section';
 import { useToast } from '../../shared/ui/ToastProvider';
+import { DoseTimesFields } from './DoseTimesFields';
+import { FirstDosePreview } from './FirstDosePreview';
+import { MedicationActions } from './MedicationActions';
+import { DatesCard, LinkCard, SupplyCard } from './OptionalCards';
+import { ProductFields } from './ProductFields';
+import { RepeatFields } from './RepeatFields';
+import { RestoreButton } from './RestoreButton';
 
 type MedicationEditorProps = {
   title: string;

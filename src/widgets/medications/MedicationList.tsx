@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { MedicationPills } from './MedicationPills';
-import { MedicationRow } from './MedicationRow';
 import { sortBy } from '../../domain/collections';
 import {
   type DoseLog,
@@ -23,6 +21,8 @@ import { Card, ListCard } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Section } from '../../shared/ui/Section';
+import { MedicationPills } from './MedicationPills';
+import { MedicationRow } from './MedicationRow';
 
 type RowProps = { medication: Medication; supply: Supply | undefined; onPress: () => void };
 

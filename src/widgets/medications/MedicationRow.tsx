@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsBadgeVisible } from './useIsBadgeVisible';
 import type { Medication } from '../../domain/records';
 import { SPACING } from '../../shared/theme/metrics';
 import { MedicationBadge } from '../../shared/ui/Badge';
 import { ListRow } from '../../shared/ui/ListRow';
-import { WrapRow } from '../../shared/ui/WrapRow';
 import { useFontScale } from '../../shared/ui/useFontScale';
+import { WrapRow } from '../../shared/ui/WrapRow';
+import { useIsBadgeVisible } from './useIsBadgeVisible';
 
 const MIN_ROW_WIDTH = 200;
 

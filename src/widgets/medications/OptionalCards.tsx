@@ -1,10 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CollapsibleCard } from './CollapsibleCard';
-import { FormDateField } from './FormDateField';
-import { LinkFields } from './LinkFields';
-import { SupplyFields } from './SupplyFields';
 import {
   formatExpiry,
   formatInlineDate,
@@ -14,6 +10,10 @@ import type { MedicationValues } from '../../features/medications/medicationForm
 import { joinDetails } from '../../shared/localization/formatValues';
 import { useToday } from '../../shared/services/useNow';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { CollapsibleCard } from './CollapsibleCard';
+import { FormDateField } from './FormDateField';
+import { LinkFields } from './LinkFields';
+import { SupplyFields } from './SupplyFields';
 
 export const DatesCard = () => {
   const { t } = useTranslation('medications');

@@ -15,8 +15,8 @@ import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { SelectField } from '../../shared/ui/fields/SelectField';
 import { TextField } from '../../shared/ui/fields/TextField';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
-import { WrapRow } from '../../shared/ui/WrapRow';
 import { useFontScale } from '../../shared/ui/useFontScale';
+import { WrapRow } from '../../shared/ui/WrapRow';
 
 const UNITS = [...MASS_UNITS, MILLILITRE_UNIT, 'IU', ...COUNTED_UNITS];
 const MIN_FIELD_WIDTH = 120;

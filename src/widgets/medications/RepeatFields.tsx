@@ -1,7 +1,6 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDateField } from './FormDateField';
 import { ALL_WEEKDAYS } from '../../domain/dates';
 import { type MedicationValues, REPEAT_MODES } from '../../features/medications/medicationForm';
 import { formatWeekday } from '../../shared/localization/formatDates';
@@ -11,6 +10,7 @@ import { Field } from '../../shared/ui/fields/Field';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { FormDateField } from './FormDateField';
 
 const WeekdaysField = () => {
   const { t } = useTranslation('medications');

@@ -3,7 +3,6 @@ import { FormProvider, type Resolver, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { lazy } from 'yup';
 
-import { StepFields } from './StepFields';
 import { addDays } from '../../domain/dates';
 import { applyStepEdit } from '../../domain/planEdits/doseSteps';
 import type { LocalDate, Medication } from '../../domain/records';
@@ -25,6 +24,7 @@ import { Button } from '../../shared/ui/Button';
 import { useConfirm } from '../../shared/ui/ConfirmProvider';
 import { FieldError } from '../../shared/ui/fields/Field';
 import { Inset, Screen } from '../../shared/ui/Screen';
+import { StepFields } from './StepFields';
 
 type StepEditorProps = {
   title: string;

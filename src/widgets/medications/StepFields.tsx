@@ -1,7 +1,6 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DoseTimesFields } from './DoseTimesFields';
 import { addDays } from '../../domain/dates';
 import type { LocalDate, Medication } from '../../domain/records';
 import {
@@ -18,6 +17,7 @@ import { Field } from '../../shared/ui/fields/Field';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { DoseTimesFields } from './DoseTimesFields';
 
 const PRESET_DAY_COUNTS = [7, 14, 28];
 

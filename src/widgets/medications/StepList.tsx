@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { RegimenRow } from './RegimenRow';
 import { addDays } from '../../domain/dates';
 import type { LocalDate, Medication, Plan } from '../../domain/records';
 import { formatInlineDate, formatPeriod } from '../../features/medications/formatSchedule';
@@ -17,6 +16,7 @@ import { Card, ListCard } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Inset, Screen } from '../../shared/ui/Screen';
 import { Section } from '../../shared/ui/Section';
+import { RegimenRow } from './RegimenRow';
 
 type StepListProps = { plan: Plan; medication: Medication };
 

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDateField } from './FormDateField';
 import { readAmount, writeAmount } from '../../domain/amounts';
 import { getUnitLabel } from '../../features/medications/formatSchedule';
 import { MASS_UNITS, type MedicationValues } from '../../features/medications/medicationForm';
@@ -10,6 +9,7 @@ import { formatAmount } from '../../shared/localization/formatValues';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { TextField } from '../../shared/ui/fields/TextField';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { FormDateField } from './FormDateField';
 
 type TabletCountFieldProps = { strength: number; unit: string };
 

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DeviceLabelForm } from './DeviceLabelForm';
 import { useSetting, useWriteSetting } from '../../shared/database/databaseHooks';
 import { DEVICE_LABEL, THEME_PREFERENCE } from '../../shared/database/sharedSettings';
 import type { ThemePreference } from '../../shared/theme/colors';
@@ -12,6 +11,7 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { Section } from '../../shared/ui/Section';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { Sheet } from '../../shared/ui/Sheet';
+import { DeviceLabelForm } from './DeviceLabelForm';
 
 const THEME_PREFERENCES: readonly ThemePreference[] = ['system', 'light', 'dark'];
 

@@ -10,8 +10,8 @@ import { Card } from '../../shared/ui/Card';
 import { Chip } from '../../shared/ui/Chip';
 import { DateField } from '../../shared/ui/fields/DateTimeFields';
 import { Section } from '../../shared/ui/Section';
-import { WrapRow } from '../../shared/ui/WrapRow';
 import { useFontScale } from '../../shared/ui/useFontScale';
+import { WrapRow } from '../../shared/ui/WrapRow';
 
 const MIN_FIELD_WIDTH = 160;
 

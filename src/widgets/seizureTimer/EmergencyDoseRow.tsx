@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AmountSheet } from './AmountSheet';
-import { LastDoseText } from './LastDoseText';
 import { toTime } from '../../domain/dates';
 import type { DoseLog, Medication } from '../../domain/records';
 import {
@@ -24,6 +22,8 @@ import { useConfirm } from '../../shared/ui/ConfirmProvider';
 import { ListRow } from '../../shared/ui/ListRow';
 import { StatusPill } from '../../shared/ui/StatusPill';
 import { Touchable } from '../../shared/ui/Touchable';
+import { AmountSheet } from './AmountSheet';
+import { LastDoseText } from './LastDoseText';
 
 type GivenDoseProps = { medication: Medication; log: DoseLog };
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { EmergencyDoseRow } from './EmergencyDoseRow';
-import { FirstAidSteps } from './FirstAidSteps';
 import { useEmergencyOptions } from '../../features/seizureTimer/timerQueries';
 import { useToday } from '../../shared/services/useNow';
 import { SPACING } from '../../shared/theme/metrics';
 import { ListCard } from '../../shared/ui/Card';
 import { ErrorState } from '../../shared/ui/QueryView';
+import { EmergencyDoseRow } from './EmergencyDoseRow';
+import { FirstAidSteps } from './FirstAidSteps';
 
 type FirstAidCardProps = { eventId: string; isPastThreshold: boolean };
 

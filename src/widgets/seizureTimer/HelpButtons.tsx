@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionPlanText } from './ActionPlanText';
-import { CallOptions } from './CallOptions';
 import { SPACING } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
 import { Sheet } from '../../shared/ui/Sheet';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { ActionPlanText } from './ActionPlanText';
+import { CallOptions } from './CallOptions';
 
 const TOPICS = [
   { key: 'call', icon: 'phone', Content: CallOptions },

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DurationSheet } from './DurationSheet';
 import {
   getElapsedSec,
   isElapsedTimeReliable,
@@ -13,6 +12,7 @@ import { useDatabaseAction } from '../../shared/database/databaseHooks';
 import { useServices } from '../../shared/services/servicesContext';
 import { Button } from '../../shared/ui/Button';
 import { useToast } from '../../shared/ui/ToastProvider';
+import { DurationSheet } from './DurationSheet';
 
 type StopButtonProps = { timer: SeizureTimer; thresholdSec: number };
 

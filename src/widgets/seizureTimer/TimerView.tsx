@@ -2,17 +2,17 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { FirstAidCard } from './FirstAidCard';
-import { HelpButtons } from './HelpButtons';
-import { StopButton } from './StopButton';
-import { TimerDial } from './TimerDial';
-import { TimerHeader } from './TimerHeader';
 import { isElapsedTimeReliable, type SeizureTimer } from '../../features/seizureTimer/seizureTimer';
 import { useAlertVibration } from '../../features/seizureTimer/timerHooks';
 import { useElapsedSec } from '../../features/seizureTimer/useElapsedSec';
 import { formatDuration } from '../../shared/localization/formatValues';
 import { SPACING } from '../../shared/theme/metrics';
 import { Notice } from '../../shared/ui/Notice';
+import { FirstAidCard } from './FirstAidCard';
+import { HelpButtons } from './HelpButtons';
+import { StopButton } from './StopButton';
+import { TimerDial } from './TimerDial';
+import { TimerHeader } from './TimerHeader';
 
 type TimerViewProps = { timer: SeizureTimer; isStored: boolean; thresholdSec: number };
 

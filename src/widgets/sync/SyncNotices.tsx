@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ClockNotice } from './ClockNotice';
 import { useSync, useSyncActivity } from '../../features/sync/useSync';
 import { Button } from '../../shared/ui/Button';
 import { Notice } from '../../shared/ui/Notice';
+import { ClockNotice } from './ClockNotice';
 
 export const SyncNotices = () => {
   const { t } = useTranslation('sync');

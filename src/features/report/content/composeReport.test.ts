@@ -1,8 +1,8 @@
-import { composeReport } from './composeReport';
 import { buildCheckIn, buildDoseLog, buildMedication, buildSlot } from '../../../../test/builders';
 import { buildSeizure } from '../../../../test/buildPeriod';
 import { readTestReportData } from '../../../../test/reportDiary';
 import { REPORT_SECTIONS } from '../reportOptions';
+import { composeReport } from './composeReport';
 
 const composeContent = async (records, options = {}) =>
   composeReport(await readTestReportData(records, options));

@@ -1,3 +1,6 @@
+import { joinDetails } from '../../../shared/localization/formatValues';
+import type { ReportData } from '../readReportData';
+import type { ReportSection } from '../reportOptions';
 import type { Block, ReportContent, TableBlock } from './blocks';
 import { createEmergencyTable } from './emergencyTable';
 import { createChangeTable, createPlanTable, createTakenDoseTable } from './medicationTables';
@@ -16,9 +19,6 @@ import {
 } from './seizureTables';
 import { createNotedTriggerTable, createSideEffectTable, createTriggerTable } from './tagTables';
 import { createTimelineTables } from './timeline';
-import { joinDetails } from '../../../shared/localization/formatValues';
-import type { ReportData } from '../readReportData';
-import type { ReportSection } from '../reportOptions';
 
 /** The rows that page one shows of an open-ended table. A longer one follows in full. */
 const SUMMARY_ROW_COUNT = 3;

@@ -1,7 +1,5 @@
 import i18next from 'i18next';
 
-import type { TableBlock } from './blocks';
-import { formatDose, formatOptionalDuration, formatReportDate, t } from './reportText';
 import { groupBy, sortBy } from '../../../domain/collections';
 import { toTime } from '../../../domain/dates';
 import type { DiaryEvent } from '../../../domain/records';
@@ -12,6 +10,8 @@ import { formatTime } from '../../../shared/localization/formatDates';
 import { NO_VALUE } from '../../../shared/localization/formatStatistics';
 import { getEventTitle, joinDetails } from '../../../shared/localization/formatValues';
 import type { ReportData } from '../readReportData';
+import type { TableBlock } from './blocks';
+import { formatDose, formatOptionalDuration, formatReportDate, t } from './reportText';
 
 type Episode = { time: number; timezone: string; event: DiaryEvent | null; doses: EmergencyDose[] };
 

@@ -1,7 +1,5 @@
 import i18next from 'i18next';
 
-import type { TableBlock, TableRow } from './blocks';
-import { formatFrequency, formatReportDate, t } from './reportText';
 import { groupBy, indexById, sortBy } from '../../../domain/collections';
 import { type DoseChange, listMedicationChanges } from '../../../domain/doseChanges';
 import type { DoseLog, Medication } from '../../../domain/records';
@@ -21,6 +19,8 @@ import {
 } from '../../../shared/localization/formatStatistics';
 import { formatAmount, joinDetails } from '../../../shared/localization/formatValues';
 import type { ReportData } from '../readReportData';
+import type { TableBlock, TableRow } from './blocks';
+import { formatFrequency, formatReportDate, t } from './reportText';
 
 type LoggedDose = { log: DoseLog; medication: Medication };
 

@@ -1,5 +1,3 @@
-import type { ChartBlock, Figure, FiguresBlock, HeaderBlock } from './blocks';
-import { formatFrequency, formatReportDate, t } from './reportText';
 import { countDates } from '../../../domain/dates';
 import { measureAdherence } from '../../../domain/statistics/adherence';
 import { listPeriodChanges } from '../../../domain/statistics/doseChangeComparison';
@@ -15,6 +13,8 @@ import {
 import { joinDetails } from '../../../shared/localization/formatValues';
 import type { ReportData } from '../readReportData';
 import { REPORT_SECTIONS } from '../reportOptions';
+import type { ChartBlock, Figure, FiguresBlock, HeaderBlock } from './blocks';
+import { formatFrequency, formatReportDate, t } from './reportText';
 
 const MAX_LABELLED_MARKER_COUNT = 3;
 

@@ -1,5 +1,3 @@
-import type { TableBlock } from './blocks';
-import { formatFrequency, formatOptionalDuration, formatReportDate, t } from './reportText';
 import { countSeizuresByDayPart } from '../../../domain/statistics/dayParts';
 import { summarizeDurations } from '../../../domain/statistics/durations';
 import { countSeizures } from '../../../domain/statistics/frequency';
@@ -12,6 +10,8 @@ import { formatTimeOfDay } from '../../../shared/localization/formatDates';
 import { NO_VALUE } from '../../../shared/localization/formatStatistics';
 import { getSeizureTypeLabel } from '../../../shared/localization/formatValues';
 import type { ReportData } from '../readReportData';
+import type { TableBlock } from './blocks';
+import { formatFrequency, formatOptionalDuration, formatReportDate, t } from './reportText';
 
 export const createSeizureTypeTable = (data: ReportData): TableBlock => ({
   kind: 'table',

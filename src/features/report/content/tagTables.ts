@@ -1,5 +1,3 @@
-import type { TableBlock, TableRow } from './blocks';
-import { isTriggerIncluded, t } from './reportText';
 import { sortBy } from '../../../domain/collections';
 import { summarizeSideEffects } from '../../../domain/statistics/sideEffects';
 import type { TagCount } from '../../../domain/statistics/tagCounts';
@@ -12,6 +10,8 @@ import { hasUrgentSideEffect } from '../../../domain/tags';
 import { getFirstWeekday } from '../../../shared/localization/formatDates';
 import { getTagLabel } from '../../../shared/localization/formatValues';
 import type { ReportData } from '../readReportData';
+import type { TableBlock, TableRow } from './blocks';
+import { isTriggerIncluded, t } from './reportText';
 
 const createCountRow = ({ tag, count }: TagCount): TableRow => ({
   cells: [getTagLabel(tag), String(count)],

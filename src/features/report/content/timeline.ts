@@ -1,8 +1,5 @@
 import i18next from 'i18next';
 
-import type { TableBlock, TableRow } from './blocks';
-import { listExtraDoses } from './medicationTables';
-import { formatDose, formatReportDate, isTriggerIncluded, t } from './reportText';
 import { groupBy, sortBy } from '../../../domain/collections';
 import { toInstant, toTime } from '../../../domain/dates';
 import type { DiaryEvent, DoseLog, EventKind, LocalDate } from '../../../domain/records';
@@ -19,6 +16,9 @@ import {
 } from '../../../shared/localization/formatValues';
 import type { ReportData } from '../readReportData';
 import type { ReportSection } from '../reportOptions';
+import type { TableBlock, TableRow } from './blocks';
+import { listExtraDoses } from './medicationTables';
+import { formatDose, formatReportDate, isTriggerIncluded, t } from './reportText';
 
 const COLUMN_FRACTIONS = [0.13, 0.1, 0.3, 0.12, 0.35];
 

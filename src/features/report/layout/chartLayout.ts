@@ -1,3 +1,5 @@
+import { AXIS_SECTION_COUNT, getAxisStep } from '../../../domain/statistics/chartLayout';
+import type { ChartBlock } from '../content/blocks';
 import {
   type Band,
   createRoundedPath,
@@ -9,8 +11,6 @@ import {
   TEXT_STYLES,
 } from './shapes';
 import { type Frame, layOutHeading } from './text';
-import { AXIS_SECTION_COUNT, getAxisStep } from '../../../domain/statistics/chartLayout';
-import type { ChartBlock } from '../content/blocks';
 
 const AXIS_WIDTH = 24;
 const PLOT_HEIGHT = 64;

@@ -1,5 +1,7 @@
 import i18next from 'i18next';
 
+import { LOGO } from '../../../shared/theme/logo';
+import type { FiguresBlock, HeaderBlock } from '../content/blocks';
 import {
   alignBands,
   type Band,
@@ -12,8 +14,6 @@ import {
   TEXT_STYLES,
 } from './shapes';
 import type { Frame } from './text';
-import { LOGO } from '../../../shared/theme/logo';
-import type { FiguresBlock, HeaderBlock } from '../content/blocks';
 
 const BRAND_WIDTH = 96;
 const LOGO_SIZE = 22;

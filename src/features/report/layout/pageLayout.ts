@@ -1,11 +1,11 @@
+import { sumBy } from '../../../domain/collections';
+import type { Block } from '../content/blocks';
+import { t } from '../content/reportText';
 import { layOutChart } from './chartLayout';
 import { layOutFigures, layOutHeader } from './overviewLayout';
 import { type Band, createRule, createSpacer, type Shape, stackBands, TEXT_STYLES } from './shapes';
 import { layOutTable, layOutTableGroup } from './tableLayout';
 import { type Frame, MISSING_CHARACTER } from './text';
-import { sumBy } from '../../../domain/collections';
-import type { Block } from '../content/blocks';
-import { t } from '../content/reportText';
 
 export type PaperSize = { width: number; height: number };
 

@@ -1,3 +1,6 @@
+import { sortBy, splitIntoBatches, sumBy } from '../../../domain/collections';
+import type { TableBlock, TableGroupBlock, TableRow } from '../content/blocks';
+import { t } from '../content/reportText';
 import {
   alignBands,
   type Band,
@@ -9,9 +12,6 @@ import {
   type TextStyle,
 } from './shapes';
 import { type Frame, layOutHeading } from './text';
-import { sortBy, splitIntoBatches, sumBy } from '../../../domain/collections';
-import type { TableBlock, TableGroupBlock, TableRow } from '../content/blocks';
-import { t } from '../content/reportText';
 
 const COLUMN_GAP = 8;
 const ROW_PADDING = 2.25;

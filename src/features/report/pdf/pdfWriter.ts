@@ -24,11 +24,11 @@ import {
   stroke,
 } from '@cantoo/pdf-lib';
 
-import { embedFont } from './embeddedFont';
 import { type ColorName, LIGHT_COLORS } from '../../../shared/theme/colors';
 import { PAGE_MARGIN, type PaperSize } from '../layout/pageLayout';
 import type { FontWeight, LineShape, PathShape, Shape, TextShape } from '../layout/shapes';
 import type { GetAdvance } from '../layout/text';
+import { embedFont } from './embeddedFont';
 
 /** Half of Inter's cap height, by which the baseline lies below the centre of a line box. */
 const BASELINE_OFFSET_EM = 0.36;

@@ -7,11 +7,11 @@ import { getLocalDate, getTimeOfDay, resolveWallClock } from '../../../domain/ti
 import { formatRelativeDate, formatTimeOfDay } from '../../localization/formatDates';
 import { usePlatformComponents } from '../../services/servicesContext';
 import { useToday } from '../../services/useNow';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Field, type FieldProps, useFieldBoxStyle } from './Field';
 import { PickerButton } from './PickerButton';
-import { useTheme } from '../../theme/ThemeProvider';
-import { Icon } from '../Icon';
 
 const MODE_ICONS = { date: 'calendar-days', time: 'clock' } as const;
 

@@ -3,11 +3,11 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { Field, type FieldProps, useFieldBoxStyle } from './Field';
-import { FieldInput } from './FieldInput';
 import type { DurationText } from '../../forms/durationSchema';
 import { SPACING, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { AppText } from '../AppText';
+import { Field, type FieldProps, useFieldBoxStyle } from './Field';
+import { FieldInput } from './FieldInput';
 
 const PARTS = ['minutes', 'seconds'] as const;
 

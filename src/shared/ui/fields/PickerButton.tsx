@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import type { IconName } from '../icons';
 import { Touchable } from '../Touchable';
 import { useFieldBoxStyle } from './Field';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 
 type PickerButtonProps = {
   label: string;
