@@ -28,7 +28,7 @@ const countStoredFeedback = (message: string) =>
     encoding: 'utf8',
   }).split(message).length - 1;
 
-test('acceptance check 12: stores feedback and confirms it', async ({ account, openPhone }) => {
+test('stores feedback and confirms it', async ({ account, openPhone }) => {
   const message = `The reminders are just right ${randomUUID()}`;
   const page = await openPhone({ account });
 

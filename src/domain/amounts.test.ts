@@ -1,6 +1,6 @@
 import { parseAmount, readAmount, writeAmount } from './amounts';
 
-it.each([
+test.each([
   ['0,5', 0.5],
   ['0.5', 0.5],
   ['.5', 0.5],
@@ -11,18 +11,18 @@ it.each([
   expect(parseAmount(text)).toEqual({ status: 'valid', value });
 });
 
-it.each(['', '.', '5.', '-1', '1e3', '1 000', '1.000,5', '½', '10 mg'])('rejects "%s"', text => {
+test.each(['', '.', '5.', '-1', '1e3', '1 000', '1.000,5', '½', '10 mg'])('rejects "%s"', text => {
   expect(parseAmount(text).status).toBe('invalid');
 });
 
-it.each(['1,000', '1.000', '12.500'])('does not guess what "%s" means', text => {
+test.each(['1,000', '1.000', '12.500'])('does not guess what "%s" means', text => {
   expect(parseAmount(text).status).toBe('ambiguous');
 });
 
-it.each([2.75, 1000.5, 1.125, 0.125, 1_000_000])('reads back %d as it was written', value => {
+test.each([2.75, 1000.5, 1.125, 0.125, 1_000_000])('reads back %d as it was written', value => {
   expect(readAmount(writeAmount(value))).toBe(value);
 });
 
-it('writes a sum without floating-point noise', () => {
+test('writes a sum without floating-point noise', () => {
   expect(writeAmount(0.1 + 0.2)).toBe('0.3');
 });

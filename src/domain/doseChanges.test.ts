@@ -17,7 +17,7 @@ const summarizeChanges = plan =>
 const START = ['start', '2027-01-01', [100, 100]];
 
 describe('listDoseChanges', () => {
-  it.each([
+  test.each([
     ['on one date', '2027-01-15'],
     ['from one evening to the next morning', '2027-01-16'],
   ])('lists a change of two series %s once', (_name, morningDate) => {
@@ -31,7 +31,7 @@ describe('listDoseChanges', () => {
     expect(summarizeChanges(plan)).toEqual([START, ['change', '2027-01-15', [150, 150]]]);
   });
 
-  it('lists steps on consecutive dates apart', () => {
+  test('lists steps on consecutive dates apart', () => {
     const plan = buildPlan(
       morning,
       evening,
@@ -46,19 +46,19 @@ describe('listDoseChanges', () => {
     ]);
   });
 
-  it.each([{ timeOfDay: '09:00' }, { timezone: 'Asia/Tokyo' }])('ignores the edit %j', fields => {
+  test.each([{ timeOfDay: '09:00' }, { timezone: 'Asia/Tokyo' }])('ignores the edit %j', fields => {
     const plan = buildPlan(morning, evening, { ...morning, startDate: '2027-01-15', ...fields });
 
     expect(summarizeChanges(plan)).toEqual([START]);
   });
 
-  it('lists a change of frequency', () => {
+  test('lists a change of frequency', () => {
     const plan = buildPlan(morning, { ...morning, startDate: '2027-01-15', intervalDays: 2 });
 
     expect(summarizeChanges(plan).at(-1)).toEqual(['change', '2027-01-15', [100]]);
   });
 
-  it('lists a midday stop and a midday resume once each', () => {
+  test('lists a midday stop and a midday resume once each', () => {
     const plan = buildPlan(morning, evening);
     plan.stops.push(
       buildStop(plan.medications[0], {
@@ -76,7 +76,7 @@ describe('listDoseChanges', () => {
 });
 
 describe('getRegimen', () => {
-  it('includes the morning dose on the first day of a medication added at midday', () => {
+  test('includes the morning dose on the first day of a medication added at midday', () => {
     const plan = buildPlan({ ...morning, startDate: '2027-01-02' }, evening);
 
     const regimen = getRegimen(plan, plan.medications[0].id, '2027-01-01');

@@ -11,7 +11,7 @@ jest.mock('./specs/NativeDeviceBridge', () => ({
 
 const emitQueueChange = () => mockListeners.forEach(listener => listener());
 
-it('reports queue changes until the listener unsubscribes', () => {
+test('reports queue changes until the listener unsubscribes', () => {
   const listener = jest.fn();
   const unsubscribe = deviceBridge.onQueueChange(listener);
 

@@ -31,7 +31,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('writeSeizure', () => {
   const sample = { eventId: 'event-1', startedAt: 1000, durationSec: 60, description: 'Absence' };
 
-  it.each([
+  test.each([
     ['ios', '<ClinicalDocument'],
     ['android', '"resourceType":"Condition"'],
   ] as const)('writes the document format of %s', async (platform, expectedText) => {
@@ -47,7 +47,7 @@ describe('writeSeizure', () => {
     );
   });
 
-  it.each([
+  test.each([
     { status: 'written', sampleId: 'event-1' },
     { status: 'denied' },
     { status: 'unsupported' },
@@ -69,7 +69,7 @@ describe('readSleep on iOS', () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
   });
 
-  it('omits in-bed and awake samples', async () => {
+  test('omits in-bed and awake samples', async () => {
     const [inBed, awake, asleepCore] = [0, 2, 3];
     healthKit.queryCategorySamples.mockResolvedValue([
       buildSample(inBed, 0, 8),
@@ -80,7 +80,7 @@ describe('readSleep on iOS', () => {
     expect(await readNight()).toEqual([buildInterval(1, 4)]);
   });
 
-  it('clips a sample to the requested range', async () => {
+  test('clips a sample to the requested range', async () => {
     healthKit.queryCategorySamples.mockResolvedValue([buildSample(1, -2, 14)]);
 
     expect(await readNight()).toEqual([buildInterval(0, 12)]);
@@ -105,11 +105,11 @@ describe('readSleep on Android', () => {
     });
   });
 
-  it('counts a whole session that has no stages', async () => {
+  test('counts a whole session that has no stages', async () => {
     expect(await readNight()).toEqual([buildInterval(1, 7)]);
   });
 
-  it('omits awake stages', async () => {
+  test('omits awake stages', async () => {
     const stages = [
       { ...buildPeriod(1, 3), stage: SleepStageType.DEEP },
       { ...buildPeriod(3, 7), stage: SleepStageType.AWAKE },
@@ -119,19 +119,19 @@ describe('readSleep on Android', () => {
     expect(await readNight()).toEqual([buildInterval(1, 3)]);
   });
 
-  it('omits a session that ends before the requested range', async () => {
+  test('omits a session that ends before the requested range', async () => {
     healthConnect.readRecords.mockResolvedValue({ records: [buildPeriod(-10, -8)] });
 
     expect(await readNight()).toEqual([]);
   });
 
-  it('returns no sleep without the permission', async () => {
+  test('returns no sleep without the permission', async () => {
     healthConnect.getGrantedPermissions.mockResolvedValue([]);
 
     expect(await readNight()).toEqual([]);
   });
 
-  it('returns no sleep without Health Connect', async () => {
+  test('returns no sleep without Health Connect', async () => {
     healthConnect.getSdkStatus.mockResolvedValue(SdkAvailabilityStatus.SDK_UNAVAILABLE);
 
     expect(await readNight()).toEqual([]);

@@ -12,7 +12,7 @@ const listGapHours = edit =>
     gap.usualGapMs / HOUR_MS,
   ]);
 
-it.each([
+test.each([
   ['13:00', [[5, 12]]],
   ['14:00', []],
   ['23:00', []],
@@ -22,12 +22,12 @@ it.each([
   );
 });
 
-it('reports a gap over 1.5 times the usual one', () => {
+test('reports a gap over 1.5 times the usual one', () => {
   const changedTimes = [{ seriesId: plan.slots[0].seriesId, timeOfDay: '15:00' }];
 
   expect(listGapHours({ changedTimes })).toEqual([[19, 12]]);
 });
 
-it('does not ask about an added time', () => {
+test('does not ask about an added time', () => {
   expect(listGapHours({ addedTimes: [createTime('10:00')] })).toEqual([]);
 });

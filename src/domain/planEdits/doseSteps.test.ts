@@ -26,7 +26,7 @@ const addStep = (plan, day, times, intervalDays = 1) =>
 const removeStep = (plan, day, editContext = context) =>
   applyStepEdit(plan, { medicationId, removedDate: toDate(day), addedStep: null }, editContext);
 
-it('follows each step from its date', () => {
+test('follows each step from its date', () => {
   const plan = addStep(addStep(dailyPlan, 12, [morning(75)]), 11, [morning(50)]);
 
   expect(describeDoses(plan, context, 10, 12)).toEqual([
@@ -36,7 +36,7 @@ it('follows each step from its date', () => {
   ]);
 });
 
-it('moves a planned step to a time that is edited today', () => {
+test('moves a planned step to a time that is edited today', () => {
   const plan = editMedication(addStep(dailyPlan, 11, [morning(50)]), context, {
     changedTimes: [{ seriesId, timeOfDay: '09:00' }],
   });
@@ -44,7 +44,7 @@ it('moves a planned step to a time that is edited today', () => {
   expect(describeDoses(plan, context, 10, 11)).toEqual(['10 09:00 25 due', '11 09:00 50 due']);
 });
 
-it('keeps the amount of a planned step when today’s amount is edited', () => {
+test('keeps the amount of a planned step when today’s amount is edited', () => {
   const plan = editMedication(addStep(dailyPlan, 11, [morning(50)]), context, {
     changedTimes: [{ seriesId, doseAmount: 30 }],
   });
@@ -52,7 +52,7 @@ it('keeps the amount of a planned step when today’s amount is edited', () => {
   expect(describeDoses(plan, context, 10, 11)).toEqual(['10 08:00 30 due', '11 08:00 50 due']);
 });
 
-it('keeps the every-other-day rhythm across a step', () => {
+test('keeps the every-other-day rhythm across a step', () => {
   const slots = [{ ...dailyPlan.slots[0], intervalDays: 2, anchorDate: toDate(10) }];
 
   const plan = addStep({ ...dailyPlan, slots }, 13, [morning(50)], 2);
@@ -64,13 +64,13 @@ it('keeps the every-other-day rhythm across a step', () => {
   ]);
 });
 
-it('counts a new interval from the date of its step', () => {
+test('counts a new interval from the date of its step', () => {
   const plan = addStep(dailyPlan, 12, [morning(25)], 2);
 
   expect(describeDoses(plan, context, 12, 15)).toEqual(['12 08:00 25 due', '14 08:00 25 due']);
 });
 
-it('adds a time in one step and drops it in the next', () => {
+test('adds a time in one step and drops it in the next', () => {
   const plan = addStep(addStep(dailyPlan, 11, [morning(25), createTime('20:00', 25)]), 12, [
     morning(25),
   ]);
@@ -82,7 +82,7 @@ it('adds a time in one step and drops it in the next', () => {
   ]);
 });
 
-it('keeps a later step as it was entered when an earlier one is removed', () => {
+test('keeps a later step as it was entered when an earlier one is removed', () => {
   const evening = createTime('20:00', 25);
   const steppedPlan = addStep(addStep(dailyPlan, 11, [morning(25), evening]), 12, [
     morning(50),
@@ -98,13 +98,13 @@ it('keeps a later step as it was entered when an earlier one is removed', () => 
   ]);
 });
 
-it('leaves no record behind when the only step is removed', () => {
+test('leaves no record behind when the only step is removed', () => {
   const plan = removeStep(addStep(dailyPlan, 11, [createTime('20:00')]), 11);
 
   expect(plan).toEqual(dailyPlan);
 });
 
-it('keeps a time edit that starts on the date of a removed step', () => {
+test('keeps a time edit that starts on the date of a removed step', () => {
   const noon = createContext('10 12:00');
   const editedPlan = editMedication(addStep(dailyPlan, 11, [morning(50)]), noon, {
     changedTimes: [{ seriesId, timeOfDay: '09:00' }],
@@ -113,7 +113,7 @@ it('keeps a time edit that starts on the date of a removed step', () => {
   expect(describeDoses(removeStep(editedPlan, 11, noon), noon, 11)).toEqual(['11 09:00 25 due']);
 });
 
-it('does not take the first morning of a medication added at midday for a step', () => {
+test('does not take the first morning of a medication added at midday for a step', () => {
   const noon = createContext('10 12:00');
   const plan = editMedication({ ...dailyPlan, slots: [] }, noon, {
     addedTimes: [createTime('08:00'), createTime('20:00')],
@@ -122,7 +122,7 @@ it('does not take the first morning of a medication added at midday for a step',
   expect(getStepSchedule(plan, medicationId, noon.now).steps).toEqual([]);
 });
 
-it('allows no step on a date whose dose was missed in the previous zone', () => {
+test('allows no step on a date whose dose was missed in the previous zone', () => {
   const evening = createContext('10 23:00');
   const slots = [{ ...dailyPlan.slots[0], timeOfDay: '06:00', timezone: 'Australia/Lord_Howe' }];
   const plan = switchTimezone({ ...dailyPlan, slots }, evening.timezone, evening);
@@ -130,7 +130,7 @@ it('allows no step on a date whose dose was missed in the previous zone', () => 
   expect(getStepSchedule(plan, medicationId, evening.now).base.date).toBe(toDate(12));
 });
 
-it('adds a step after one whose only time was removed', () => {
+test('adds a step after one whose only time was removed', () => {
   const evening = createTime('20:00');
   const twoTimePlan = editMedication(dailyPlan, context, { addedTimes: [evening] });
   const editedPlan = editMedication(addStep(twoTimePlan, 12, [morning(25)]), context, {
@@ -142,7 +142,7 @@ it('adds a step after one whose only time was removed', () => {
   expect(describeDoses(plan, context, 12, 14)).toEqual(['14 20:00 100 due']);
 });
 
-it('refuses a step that would change today', () => {
+test('refuses a step that would change today', () => {
   expect(() => addStep(dailyPlan, 10, [morning(50)])).toThrow(RangeError);
 });
 
@@ -154,7 +154,7 @@ describe('after a midnight dose is taken early and its time is changed', () => {
     changedTimes: [{ seriesId, timeOfDay: '01:00' }],
   });
 
-  it('keeps the new time when a step is added', () => {
+  test('keeps the new time when a step is added', () => {
     const times = [{ seriesId, timeOfDay: '01:00', doseAmount: 50 }];
     const addedStep = { date: toDate(13), times, intervalDays: 1 };
 
@@ -170,7 +170,7 @@ describe('after a midnight dose is taken early and its time is changed', () => {
     ]);
   });
 
-  it('shows the new time on the form', () => {
+  test('shows the new time on the form', () => {
     expect(listEditableSlots(editedPlan, id, lateEvening)).toMatchObject([{ timeOfDay: '01:00' }]);
   });
 });

@@ -24,13 +24,13 @@ describe('a new medication', () => {
       ...edit,
     });
 
-  it('creates no missed dose from a backdated start', () => {
+  test('creates no missed dose from a backdated start', () => {
     const plan = addMedication({ fields: { startDate: '2019-03-01' } });
 
     expect(describeDoses(plan, context, 1, 10)).toEqual(['10 20:00 100 due']);
   });
 
-  it('includes today’s earlier doses on request', () => {
+  test('includes today’s earlier doses on request', () => {
     const plan = addMedication({ includesEarlierDoses: true });
 
     expect(describeDoses(plan, context, 9, 10)).toEqual([
@@ -39,13 +39,13 @@ describe('a new medication', () => {
     ]);
   });
 
-  it('is due from its start date to its end date', () => {
+  test('is due from its start date to its end date', () => {
     const plan = addMedication({ fields: { startDate: '2027-01-12', endDate: '2027-01-12' } });
 
     expect(describeDoses(plan, context, 10, 20)).toEqual(['12 08:00 100 due', '12 20:00 100 due']);
   });
 
-  it.each([
+  test.each([
     ['2027-01-12', '2027-01-14', '14 08:00 100 due'],
     ['2027-01-14', '2027-01-10', '10 20:00 100 due'],
     ['2027-01-10', '2027-01-14', '14 08:00 100 due'],
@@ -62,7 +62,7 @@ describe('a new medication', () => {
 });
 
 describe('changing a time or an amount', () => {
-  it('moves today’s open dose', () => {
+  test('moves today’s open dose', () => {
     const context = createContext('10 15:00');
 
     const plan = changeTime(buildPlan({ timeOfDay: '16:00' }), context, { timeOfDay: '17:50' });
@@ -73,7 +73,7 @@ describe('changing a time or an amount', () => {
     ]);
   });
 
-  it('adds no second dose when today’s is taken', () => {
+  test('adds no second dose when today’s is taken', () => {
     const oldPlan = buildPlan({ timeOfDay: '16:00' });
     const context = createContext('10 15:00', takeDose(oldPlan, 0, 10));
 
@@ -85,7 +85,7 @@ describe('changing a time or an amount', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['is missed', '08:00', '18:00', ['10 08:00 100 missed', '11 18:00 100 due']],
     ['would become missed', '18:00', '08:00', ['10 18:00 100 due', '11 08:00 100 due']],
   ])('starts tomorrow when today’s dose %s', (_name, oldTime, timeOfDay, expected) => {
@@ -96,7 +96,7 @@ describe('changing a time or an amount', () => {
     expect(describeDoses(plan, context, 10, 11)).toEqual(expected);
   });
 
-  it('shows an edit that starts tomorrow when the form reopens', () => {
+  test('shows an edit that starts tomorrow when the form reopens', () => {
     const context = createContext('10 15:00');
 
     const plan = changeTime(buildPlan({}), context, { timeOfDay: '09:00', doseAmount: 150 });
@@ -106,7 +106,7 @@ describe('changing a time or an amount', () => {
     ]);
   });
 
-  it('keeps earlier amounts and makes one dose change', () => {
+  test('keeps earlier amounts and makes one dose change', () => {
     const context = createContext('15 07:00');
 
     const plan = changeTime(buildPlan({ doseAmount: 25 }), context, { doseAmount: 50 });
@@ -115,7 +115,7 @@ describe('changing a time or an amount', () => {
     expect(listDoseChanges(plan).map(change => change.kind)).toEqual(['start', 'change']);
   });
 
-  it('keeps a taken dose through a rename', () => {
+  test('keeps a taken dose through a rename', () => {
     const oldPlan = buildPlan({});
     const context = createContext('10 09:00', takeDose(oldPlan, 0, 10));
 
@@ -127,7 +127,7 @@ describe('changing a time or an amount', () => {
 });
 
 describe('removing and adding a time', () => {
-  it('adds no second dose after a taken one', () => {
+  test('adds no second dose after a taken one', () => {
     const oldPlan = buildPlan({});
     const context = createContext('10 08:30', takeDose(oldPlan, 0, 10));
 
@@ -142,7 +142,7 @@ describe('removing and adding a time', () => {
     ]);
   });
 
-  it('gives a stopped series to the nearest added time', () => {
+  test('gives a stopped series to the nearest added time', () => {
     const oldPlan = buildPlan({});
     const context = createContext('10 08:30', takeDose(oldPlan, 0, 10));
 
@@ -154,7 +154,7 @@ describe('removing and adding a time', () => {
     expect(describeDoses(plan, context, 10)).toEqual(['10 08:00 100 taken', '10 20:00 100 due']);
   });
 
-  it('does not bring back the old time of a series that stopped days ago', () => {
+  test('does not bring back the old time of a series that stopped days ago', () => {
     const oldPlan = buildPlan({ timeOfDay: '20:00' }, { timeOfDay: '22:00' });
     const stoppedPlan = editMedication(oldPlan, createContext('05 12:00'), {
       removedSeriesIds: [oldPlan.slots[0].seriesId],
@@ -172,7 +172,7 @@ describe('removing and adding a time', () => {
 });
 
 describe('stopping and resuming', () => {
-  it.each([{ archived: true }, { category: 'as_needed' as const }, { endDate: '2027-01-09' }])(
+  test.each([{ archived: true }, { category: 'as_needed' as const }, { endDate: '2027-01-09' }])(
     'cancels the open dose and keeps the missed one after %j',
     fields => {
       const context = createContext('10 13:00');
@@ -183,7 +183,7 @@ describe('stopping and resuming', () => {
     },
   );
 
-  it('keeps a missed dose that follows a snoozed one', () => {
+  test('keeps a missed dose that follows a snoozed one', () => {
     const oldPlan = buildPlan({}, { timeOfDay: '09:00' });
     const snooze = buildDoseLog(oldPlan.slots[0], '2027-01-10', {
       status: 'snoozed',
@@ -196,7 +196,7 @@ describe('stopping and resuming', () => {
     expect(describeDoses(plan, context, 10)).toContain('10 09:00 100 missed');
   });
 
-  it('leaves no further dose when one phone archives and another changes the time', () => {
+  test('leaves no further dose when one phone archives and another changes the time', () => {
     const oldPlan = buildPlan({});
     const context = createContext('10 07:00');
 
@@ -206,7 +206,7 @@ describe('stopping and resuming', () => {
     expect(describeDoses({ medications, slots, stops }, context, 10, 20)).toEqual([]);
   });
 
-  it('creates no missed dose when an ended course is extended', () => {
+  test('creates no missed dose when an ended course is extended', () => {
     const endedPlan = editMedication(buildPlan({}), createContext('05 12:00'), {
       fields: { endDate: '2027-01-10' },
     });
@@ -220,7 +220,7 @@ describe('stopping and resuming', () => {
     ]);
   });
 
-  it('brings back the open dose when an archive is undone at once', () => {
+  test('brings back the open dose when an archive is undone at once', () => {
     const archivedPlan = editMedication(buildPlan({}), createContext('10 08:30'), {
       fields: { archived: true },
     });
@@ -231,7 +231,7 @@ describe('stopping and resuming', () => {
     expect(describeDoses(plan, context, 10)).toEqual(['10 08:00 100 due']);
   });
 
-  it('keeps the end date through an archive and a restore', () => {
+  test('keeps the end date through an archive and a restore', () => {
     const archivedPlan = editMedication(buildPlan({}), createContext('05 12:00'), {
       fields: { endDate: '2027-01-11', archived: true },
     });

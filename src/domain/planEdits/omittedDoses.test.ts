@@ -34,15 +34,15 @@ const listOpenTimes = (plan, { logs, now }) =>
 const context = createTokyoContext(11, '15:00');
 const tokyoPlan = switchTimezone(homePlan, TOKYO, context);
 
-it('omits the Tokyo dose that would fall before the last New York one', () => {
+test('omits the Tokyo dose that would fall before the last New York one', () => {
   expect(listOpenTimes(tokyoPlan, context)).toEqual(['11 22:00', '12 08:00', '12 20:00']);
 });
 
-it('lists the omitted dose', () => {
+test('lists the omitted dose', () => {
   expect(listOmittedDoses(tokyoPlan, context).map(formatTokyoTime)).toEqual(['11 20:00']);
 });
 
-it('asks for no second dose straight after one that was taken', () => {
+test('asks for no second dose straight after one that was taken', () => {
   const lateContext = createTokyoContext(11, '22:10', [buildDoseLog(morningSlot, toDate(11))]);
 
   const plan = switchTimezone(homePlan, TOKYO, lateContext);
@@ -50,7 +50,7 @@ it('asks for no second dose straight after one that was taken', () => {
   expect(listOpenTimes(plan, lateContext)).toEqual(['12 08:00', '12 20:00']);
 });
 
-it('keeps the dose when the one before it was skipped', () => {
+test('keeps the dose when the one before it was skipped', () => {
   const skippedLog = buildDoseLog(morningSlot, toDate(11), { status: 'skipped' });
   const lateContext = createTokyoContext(11, '22:10', [skippedLog]);
 
@@ -59,27 +59,27 @@ it('keeps the dose when the one before it was skipped', () => {
   expect(listOmittedDoses(plan, lateContext)).toEqual([]);
 });
 
-it('omits nothing when a quarter of the usual gap is left', () => {
+test('omits nothing when a quarter of the usual gap is left', () => {
   const plan = switchTimezone(homePlan, 'Asia/Dubai', { ...context, timezone: 'Asia/Dubai' });
 
   expect(listOmittedDoses(plan, context)).toEqual([]);
 });
 
-it('reports no dose change', () => {
+test('reports no dose change', () => {
   expect(listDoseChanges(tokyoPlan)).toEqual(listDoseChanges(homePlan));
 });
 
-it('reports no unusual gap for the 10 hours that remain', () => {
+test('reports no unusual gap for the 10 hours that remain', () => {
   expect(listUnusualGaps(homePlan, tokyoPlan, toDate(11), context)).toEqual([]);
 });
 
-it('brings the dose back in a switch back', () => {
+test('brings the dose back in a switch back', () => {
   const plan = switchTimezone(tokyoPlan, NEW_YORK, { ...context, timezone: NEW_YORK });
 
   expect(listOpenTimes(plan, context)).toEqual(listOpenTimes(homePlan, context));
 });
 
-it('keeps the dose omitted when its time is changed', () => {
+test('keeps the dose omitted when its time is changed', () => {
   const plan = editMedication(tokyoPlan, context, {
     changedTimes: [{ seriesId: eveningSlot.seriesId, timeOfDay: '21:00' }],
   });
@@ -87,7 +87,7 @@ it('keeps the dose omitted when its time is changed', () => {
   expect(listOpenTimes(plan, context)).toEqual(['11 22:00', '12 08:00', '12 21:00']);
 });
 
-it('keeps tomorrow’s dose omitted when a step is added', () => {
+test('keeps tomorrow’s dose omitted when a step is added', () => {
   const lateContext = createTokyoContext(11, '23:30', [buildDoseLog(morningSlot, toDate(11))]);
   const addedStep = { date: toDate(20), intervalDays: 1, times: [morningSlot] };
   const edit = { medicationId: morningSlot.medicationId, removedDate: null, addedStep };
@@ -97,7 +97,7 @@ it('keeps tomorrow’s dose omitted when a step is added', () => {
   expect(listOpenTimes(plan, lateContext)).toEqual(['12 10:00', '12 20:00']);
 });
 
-it('omits nothing in a small shift between two times that are always close', () => {
+test('omits nothing in a small shift between two times that are always close', () => {
   const plan = buildPlan({ timeOfDay: '20:00' }, { timeOfDay: '22:00' });
   const moscowContext = {
     ...createContext('10 20:10', takeDose(plan, 0, 10)),

@@ -147,7 +147,7 @@ const assertAfterEachOperation = assertResult =>
 const describeDose = ({ key, scheduledTime, amount, status }) =>
   `${key} ${toInstant(scheduledTime)} ${amount} ${status}`;
 
-it('keeps one version and one dose for each series and date', () => {
+test('keeps one version and one dose for each series and date', () => {
   assertAfterEachOperation(({ plan, newDoses }) => {
     const versionKeys = plan.slots.map(slot => slot.seriesId + slot.startDate);
     expect(new Set(versionKeys).size).toBe(versionKeys.length);
@@ -155,14 +155,14 @@ it('keeps one version and one dose for each series and date', () => {
   });
 });
 
-it('never adds, removes or changes a taken or missed dose', () => {
+test('never adds, removes or changes a taken or missed dose', () => {
   assertAfterEachOperation(({ oldDoses, newDoses }) => {
     const describeClosedDoses = doses => doses.filter(dose => !isDoseOpen(dose)).map(describeDose);
     expect(describeClosedDoses(newDoses)).toEqual(describeClosedDoses(oldDoses));
   });
 });
 
-it('changes no earlier day, apart from a dose that is still open', () => {
+test('changes no earlier day, apart from a dose that is still open', () => {
   assertAfterEachOperation(({ oldDoses, newDoses, oldDate, now }) => {
     const describeEarlierDoses = doses =>
       doses.filter(dose => dose.localDate < oldDate && dose.missedTime <= now).map(describeDose);
@@ -170,13 +170,13 @@ it('changes no earlier day, apart from a dose that is still open', () => {
   });
 });
 
-it('leaves no dose to come while the medication is archived', () => {
+test('leaves no dose to come while the medication is archived', () => {
   assertAfterEachOperation(({ plan, newDoses }) => {
     expect(newDoses.filter(dose => plan.medications[0].archived && isDoseOpen(dose))).toEqual([]);
   });
 });
 
-it('adds no dose in a zone switch, and drops none that it does not list as omitted', () => {
+test('adds no dose in a zone switch, and drops none that it does not list as omitted', () => {
   assertAfterEachOperation(({ oldDoses, newDoses, omittedDoses, operation }) => {
     const listKeys = doses =>
       doses.flatMap(dose => (operation.kind === 'switchZone' ? dose.key : [])).sort();

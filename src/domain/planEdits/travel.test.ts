@@ -20,22 +20,22 @@ describe('a flight from New York to London', () => {
     return [toInstant(dose.scheduledTime), gapMs / HOUR_MS];
   };
 
-  it('finds that the reminders follow New York', () => {
+  test('finds that the reminders follow New York', () => {
     expect(findHomeTimezone(plan, LONDON, context.now)).toBe(NEW_YORK);
   });
 
-  it('puts the next dose 7 hours after the last in local time', () => {
+  test('puts the next dose 7 hours after the last in local time', () => {
     expect(describeNextDose(switchTimezone(plan, LONDON, context))).toEqual([
       '2027-06-11T07:00:00.000Z',
       7,
     ]);
   });
 
-  it('puts the next dose 12 hours after the last in home time', () => {
+  test('puts the next dose 12 hours after the last in home time', () => {
     expect(describeNextDose(plan)).toEqual(['2027-06-11T12:00:00.000Z', 12]);
   });
 
-  it('invents no missed dose when the switch comes late', () => {
+  test('invents no missed dose when the switch comes late', () => {
     const now = toTime('2027-06-11T11:00Z');
 
     const switchedPlan = switchTimezone(plan, LONDON, { ...context, now });
@@ -45,7 +45,7 @@ describe('a flight from New York to London', () => {
   });
 });
 
-it.each([NEW_YORK, 'Asia/Tokyo'])('ends a course on the same dose after a switch to %s', zone => {
+test.each([NEW_YORK, 'Asia/Tokyo'])('ends a course on the same dose after a switch to %s', zone => {
   const context = createContext('10 07:00');
   const plan = editMedication(buildPlan({}, { timeOfDay: '20:00' }), context, {
     fields: { endDate: '2027-01-14' },
@@ -56,7 +56,7 @@ it.each([NEW_YORK, 'Asia/Tokyo'])('ends a course on the same dose after a switch
   expect(doses).toEqual(['14 08:00 100 due', '14 20:00 100 due']);
 });
 
-it.each([
+test.each([
   ['Asia/Kolkata', 'Asia/Calcutta', null],
   ['Europe/Berlin', 'Europe/Paris', null],
   [LONDON, 'Africa/Accra', LONDON],
@@ -67,7 +67,7 @@ it.each([
   expect(findHomeTimezone(buildPlan({ timezone }), phoneTimezone, now)).toBe(expected);
 });
 
-it('adds no dose after the end date when the switch comes on the last evening', () => {
+test('adds no dose after the end date when the switch comes on the last evening', () => {
   const context = createContext('10 19:00');
   const plan = editMedication(buildPlan({ timeOfDay: '06:00' }, { timeOfDay: '20:00' }), context, {
     fields: { endDate: '2027-01-10' },
@@ -81,7 +81,7 @@ it('adds no dose after the end date when the switch comes on the last evening', 
   ]);
 });
 
-it('finds no home zone when every medication is archived', () => {
+test('finds no home zone when every medication is archived', () => {
   const context = createContext('10 12:00');
   const plan = editMedication(buildPlan({}), context, { fields: { archived: true } });
 

@@ -12,7 +12,7 @@ const readAll = (database: AccountDatabase) =>
   database.read(async ({ orm }) => orm.select().from(checkIns));
 
 describe('saveCheckIn', () => {
-  it('stores a mood alone under the id derived from the date', async () => {
+  test('stores a mood alone under the id derived from the date', async () => {
     const { database, clock } = await createTestDevice();
 
     await saveCheckIn(database, clock, { date: '2027-01-10', mood: 4 });
@@ -22,7 +22,7 @@ describe('saveCheckIn', () => {
     ]);
   });
 
-  it('keeps the stored answers that a change omits', async () => {
+  test('keeps the stored answers that a change omits', async () => {
     const check_ins = [buildCheckIn('2027-01-09', { mood: 2, diet: 'Soup' })];
     const { database, clock } = await createTestDevice({ check_ins });
 
@@ -31,7 +31,7 @@ describe('saveCheckIn', () => {
     expect(await readAll(database)).toMatchObject([{ mood: 2, diet: 'Soup', stress: 5 }]);
   });
 
-  it('rejects a new check-in for a future date', async () => {
+  test('rejects a new check-in for a future date', async () => {
     const { database, clock } = await createTestDevice();
 
     const saving = saveCheckIn(database, clock, { date: '2027-01-11', mood: 3 });
@@ -40,7 +40,7 @@ describe('saveCheckIn', () => {
     expect(await readAll(database)).toEqual([]);
   });
 
-  it('edits a stored check-in whose date is ahead of the phone after travel', async () => {
+  test('edits a stored check-in whose date is ahead of the phone after travel', async () => {
     const { database, clock } = await createTestDevice({ check_ins: [buildCheckIn('2027-01-11')] });
 
     await saveCheckIn(database, clock, { date: '2027-01-11', mood: 5 });
@@ -48,7 +48,7 @@ describe('saveCheckIn', () => {
     expect(await readAll(database)).toMatchObject([{ mood: 5 }]);
   });
 
-  it('keeps one check-in for 11 June in Singapore and 11 June in Los Angeles', async () => {
+  test('keeps one check-in for 11 June in Singapore and 11 June in Los Angeles', async () => {
     const { database, clock } = await createTestDevice(
       {},
       { now: parseLocalTime('2027-06-11 08:00', 'Asia/Singapore'), timezone: 'Asia/Singapore' },
@@ -66,7 +66,7 @@ describe('saveCheckIn', () => {
 describe('deleteCheckIn', () => {
   const checkIn = buildCheckIn('2027-01-09', { sleepHours: 7.5, tags: ['alcohol'] });
 
-  it('removes only the check-in of the date', async () => {
+  test('removes only the check-in of the date', async () => {
     const check_ins = [checkIn, buildCheckIn('2027-01-10')];
     const { database, clock } = await createTestDevice({ check_ins });
 
@@ -75,7 +75,7 @@ describe('deleteCheckIn', () => {
     expect(await readAll(database)).toMatchObject([{ date: '2027-01-10' }]);
   });
 
-  it('returns the record that restores every answer', async () => {
+  test('returns the record that restores every answer', async () => {
     const { database, clock } = await createTestDevice({ check_ins: [checkIn] });
     const deletedCheckIn = await deleteCheckIn(database, clock, checkIn.date);
 
@@ -89,7 +89,7 @@ describe('deleteCheckIn', () => {
 });
 
 describe('readTagSuggestions', () => {
-  it('lists recent tags before the default triggers, each once', async () => {
+  test('lists recent tags before the default triggers, each once', async () => {
     const { database } = await createTestDevice({
       check_ins: [
         buildCheckIn('2027-01-08', { tags: ['night shift', 'caffeine'] }),

@@ -11,7 +11,7 @@ const validateValues = (fields: object) =>
   createCheckInSchema().validateSync({ ...getCheckInFormValues(EMPTY_ANSWERS), ...fields });
 
 describe('the check-in form', () => {
-  it.each([
+  test.each([
     ['7,5', 7.5],
     ['7.5', 7.5],
     [' 8 ', 8],
@@ -23,26 +23,29 @@ describe('the check-in form', () => {
     expect(getChangedAnswers(EMPTY_ANSWERS, values)).toEqual({ sleepHours });
   });
 
-  it.each(['24.5', '-1', 'seven', '7:30', '1e1'])('rejects "%s" as hours of sleep', sleepHours => {
-    expect(() => validateValues({ sleepHours })).toThrow('Enter hours from 0 to 24');
-  });
+  test.each(['24.5', '-1', 'seven', '7:30', '1e1'])(
+    'rejects "%s" as hours of sleep',
+    sleepHours => {
+      expect(() => validateValues({ sleepHours })).toThrow('Enter hours from 0 to 24');
+    },
+  );
 
-  it.each([{ mood: 2.5 }, { stress: 0 }, { sleepQuality: 6 }])('rejects the scale %j', fields => {
+  test.each([{ mood: 2.5 }, { stress: 0 }, { sleepQuality: 6 }])('rejects the scale %j', fields => {
     expect(() => validateValues(fields)).toThrow('Enter a whole number from 1 to 5.');
   });
 
-  it('rejects diet notes over 2,000 characters', () => {
+  test('rejects diet notes over 2,000 characters', () => {
     expect(() => validateValues({ diet: 'a'.repeat(2001) })).toThrow('2000 characters or fewer');
   });
 
-  it('reports a cleared answer as changed and omits an untouched one', () => {
+  test('reports a cleared answer as changed and omits an untouched one', () => {
     const answers = { ...EMPTY_ANSWERS, mood: 3, sleepHours: 7, tags: ['stress'] };
     const values = validateValues({ mood: 3, sleepHours: '', tags: ['stress'] });
 
     expect(getChangedAnswers(answers, values)).toEqual({ sleepHours: null });
   });
 
-  it.each([
+  test.each([
     [{}, false],
     [{ diet: '  ' }, false],
     [{ sleepHours: '0' }, true],
@@ -50,7 +53,7 @@ describe('the check-in form', () => {
     expect(hasAnswer(validateValues(fields))).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['2027-01-10', null],
     ['2019-03-02', null],
     ['2027-01-11', 'That day hasn’t come yet. Choose today or earlier.'],

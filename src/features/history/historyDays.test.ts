@@ -40,7 +40,7 @@ const days = groupIntoDays(entries);
 const findDay = (date: string) => days.find(day => day.date === date);
 
 describe('groupIntoDays', () => {
-  it.each([
+  test.each([
     ['2027-01-10', ['doseNotTaken']],
     ['2027-01-09', ['doseTaken']],
     ['2027-01-04', ['seizure', 'otherEvent']],
@@ -49,17 +49,17 @@ describe('groupIntoDays', () => {
     expect(findDay(date)?.markers).toEqual(expected);
   });
 
-  it('adds up the counts of seizures and leaves out auras', () => {
+  test('adds up the counts of seizures and leaves out auras', () => {
     expect(findDay('2027-01-04')?.seizureCount).toBe(5);
   });
 
-  it('flags only the days that hold part of a cluster', () => {
+  test('flags only the days that hold part of a cluster', () => {
     expect(days.filter(day => day.hasCluster)).toMatchObject([{ date: '2027-01-04' }]);
   });
 });
 
 describe('selectListedDays', () => {
-  it.each([
+  test.each([
     [null, ['2027-01-10', '2027-01-09', '2027-01-04', '2027-01-02']],
     ['2027-01-04', ['2027-01-04', '2027-01-02']],
     ['2027-01-03', ['2027-01-03', '2027-01-02']],

@@ -33,7 +33,7 @@ const readDoseEntries = async (...parameters: Parameters<typeof readEntries>) =>
   (await readEntries(...parameters)).filter(entry => entry.type === 'dose');
 
 describe('dose entries', () => {
-  it.each([
+  test.each([
     ['07:59', []],
     ['10:59', ['due']],
     ['11:01', ['missed']],
@@ -43,7 +43,7 @@ describe('dose entries', () => {
     expect(entries.map(entry => entry.status)).toEqual(expected);
   });
 
-  it('lists only logged doses during a restore', async () => {
+  test('lists only logged doses during a restore', async () => {
     const dose_logs = [buildDoseLog(slot, '2027-01-11')];
 
     const entries = await readDoseEntries(
@@ -54,7 +54,7 @@ describe('dose entries', () => {
     expect(entries).toMatchObject([{ date: '2027-01-11', status: 'taken' }]);
   });
 
-  it('lists both logs when two phones marked one dose taken', async () => {
+  test('lists both logs when two phones marked one dose taken', async () => {
     const dose_logs = [
       buildDoseLog(slot, '2027-01-10', { deviceLabel: 'Pixel' }),
       buildDoseLog(slot, '2027-01-10', {
@@ -68,7 +68,7 @@ describe('dose entries', () => {
     expect(entries.map(entry => entry.takenLog?.deviceLabel)).toEqual(['iPhone', 'Pixel']);
   });
 
-  it('lists a dose that was snoozed and then taken once', async () => {
+  test('lists a dose that was snoozed and then taken once', async () => {
     const dose_logs = [
       buildDoseLog(slot, '2027-01-10', { status: 'snoozed' }),
       buildDoseLog(slot, '2027-01-10'),
@@ -77,7 +77,7 @@ describe('dose entries', () => {
     expect(await readDoseEntries({ ...plan, dose_logs })).toMatchObject([{ status: 'taken' }]);
   });
 
-  it('keeps a dose taken after midnight on the date that it was due', async () => {
+  test('keeps a dose taken after midnight on the date that it was due', async () => {
     const dose_logs = [buildDoseLog(slot, '2027-01-10', { actedAt: '2027-01-11T00:20:00.000Z' })];
 
     const entries = await readDoseEntries({ ...plan, dose_logs }, { time: '2027-01-11 01:00' });
@@ -85,7 +85,7 @@ describe('dose entries', () => {
     expect(entries).toMatchObject([{ date: '2027-01-10', status: 'taken' }]);
   });
 
-  it('lists an unscheduled dose', async () => {
+  test('lists an unscheduled dose', async () => {
     const log = buildDoseLog(slot, '2027-01-09', { seriesId: null, slotId: null, amount: 10 });
 
     const entries = await readDoseEntries({ medications: [medication], dose_logs: [log] });
@@ -111,32 +111,32 @@ describe('a change from 25 mg to 50 mg on 15 January', () => {
       .filter(entry => entry.type === 'planChange')
       .map(entry => [entry.date, entry.change.kind]);
 
-  it('keeps the 14 earlier doses at 25 mg', async () => {
+  test('keeps the 14 earlier doses at 25 mg', async () => {
     const entries = await readDoseEntries(records, { time: '2027-01-15 12:00' });
 
     expect(entries.map(entry => entry.amount)).toEqual([50, ...Array(14).fill(25)]);
   });
 
-  it('shows as one change', async () => {
+  test('shows as one change', async () => {
     expect(await listChanges('2027-01-15 12:00')).toEqual([
       ['2027-01-15', 'change'],
       ['2027-01-01', 'start'],
     ]);
   });
 
-  it('does not show before its date', async () => {
+  test('does not show before its date', async () => {
     expect(await listChanges('2027-01-14 12:00')).toEqual([['2027-01-01', 'start']]);
   });
 });
 
 describe('event entries', () => {
-  it('dates an event in the zone in which it was logged', async () => {
+  test('dates an event in the zone in which it was logged', async () => {
     const event = buildEvent({ startedAt: '2027-01-05T02:00:00.000Z', timezone: 'America/Denver' });
 
     expect(await readEntries({ events: [event] })).toMatchObject([{ date: '2027-01-04' }]);
   });
 
-  it('marks a cluster that starts before the calendar page', async () => {
+  test('marks a cluster that starts before the calendar page', async () => {
     const events = [
       buildEvent({ startedAt: '2026-12-25T22:00:00.000Z', seizureCount: 2 }),
       buildEvent({ startedAt: '2026-12-26T06:00:00.000Z' }),
@@ -151,7 +151,7 @@ describe('event entries', () => {
 });
 
 describe('listHistoryEntries', () => {
-  it('orders a day as plan change, timed entries newest first, then check-in', async () => {
+  test('orders a day as plan change, timed entries newest first, then check-in', async () => {
     const events = [buildEvent({ startedAt: '2027-01-10T09:00:00.000Z' })];
 
     const entries = await readEntries({ ...plan, events, check_ins: [buildCheckIn('2027-01-10')] });
@@ -161,7 +161,7 @@ describe('listHistoryEntries', () => {
 });
 
 describe('readMonthRecords', () => {
-  it('reads no record from outside the calendar page', async () => {
+  test('reads no record from outside the calendar page', async () => {
     const { database } = await createTestDevice({
       ...plan,
       dose_logs: [buildDoseLog(slot, '2027-01-10')],

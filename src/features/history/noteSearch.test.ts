@@ -8,7 +8,7 @@ const searchNote = (notes: string, searchText: string) =>
   searchNotes([createSearchableNote(createEventEntry(buildEvent({ notes })))], searchText);
 
 describe('searchNotes', () => {
-  it.each([
+  test.each([
     ['At the Station', 'sTATION'],
     ['Началось за ужином', 'НАЧАЛОСЬ'],
     ['ΠΟΝΟΣ στο κεφάλι', 'πονος'],
@@ -21,11 +21,11 @@ describe('searchNotes', () => {
     expect(searchNote(note, searchText)).toHaveLength(1);
   });
 
-  it.each(['%', '_', 'a_l', '.*', '['])('treats %j as plain text', searchText => {
+  test.each(['%', '_', 'a_l', '.*', '['])('treats %j as plain text', searchText => {
     expect(searchNote('A fall', searchText)).toEqual([]);
   });
 
-  it('searches events and check-ins of the whole diary, newest first', async () => {
+  test('searches events and check-ins of the whole diary, newest first', async () => {
     const { database } = await createTestDevice({
       events: [
         buildEvent({ startedAt: '2017-03-01T09:00:00.000Z', notes: 'After coffee' }),
@@ -41,19 +41,19 @@ describe('searchNotes', () => {
 });
 
 describe('getExcerpt', () => {
-  it('keeps a short note whole', () => {
+  test('keeps a short note whole', () => {
     const note = 'It began at dinner and passed in about a minute';
 
     expect(getExcerpt(note, 'minute')).toBe(note);
   });
 
-  it('shows a match in the middle of a long note', () => {
+  test('shows a match in the middle of a long note', () => {
     const note = `${'a'.repeat(900)} Station ${'b'.repeat(900)}`;
 
     expect(getExcerpt(note, 'station')).toMatch(/^…a+ Station b+…$/);
   });
 
-  it('does not split a surrogate pair', () => {
+  test('does not split a surrogate pair', () => {
     expect(getExcerpt(`a${'😀'.repeat(200)}`)).toBe(`a${'😀'.repeat(109)}…`);
   });
 });

@@ -16,7 +16,7 @@ const validate = fields => {
   return createMedicationSchema(values, '2027-01-10').validate(values);
 };
 
-it.each([
+test.each([
   [{ name: '  ' }, 'Enter the medication’s name.'],
   [{ name: 'a'.repeat(81) }, 'Use 80 characters or fewer.'],
   [{ strength: '1,000' }, 'can be read two ways'],
@@ -35,7 +35,7 @@ it.each([
   await expect(validate(fields)).rejects.toThrow(message);
 });
 
-it.each([
+test.each([
   { name: '💊'.repeat(80) },
   { category: 'as_needed', strength: '' },
   { unit: 'mg', concentration: 'hidden' },

@@ -30,7 +30,7 @@ const readPendingTables = async database =>
 const initialValues = openForm({ medications: [medication], slots: [slot] });
 const movedTimes = [{ ...initialValues.times[0], timeOfDay: '21:00' }];
 
-it('keeps what another phone changed while the form was open', async () => {
+test('keeps what another phone changed while the form was open', async () => {
   const { database, clock } = await createTestDevice({
     medications: [{ ...medication, name: 'Lamictal' }],
     schedule_slots: [{ ...slot, doseAmount: 150 }],
@@ -47,7 +47,7 @@ it('keeps what another phone changed while the form was open', async () => {
   expect(plan.slots.at(-1)).toMatchObject({ timeOfDay: '21:00', doseAmount: 150 });
 });
 
-it.each([
+test.each([
   ['nothing', {}, []],
   ['a time', { times: movedTimes }, ['schedule_slots']],
   ['the name', { name: 'Lamictal' }, ['medications']],
@@ -59,7 +59,7 @@ it.each([
   expect(await readPendingTables(database)).toEqual(expected);
 });
 
-it('reopens fractional amounts unchanged', async () => {
+test('reopens fractional amounts unchanged', async () => {
   const { database, clock } = await createTestDevice({ medications: [medication] });
   const blankValues = openForm({ medications: [medication], slots: [] });
 
@@ -76,7 +76,7 @@ it('reopens fractional amounts unchanged', async () => {
   });
 });
 
-it('dates a supply count at the save', async () => {
+test('dates a supply count at the save', async () => {
   const { database, clock } = await createTestDevice(RECORDS);
 
   await saveMedication(database, clock, toEdit(initialValues, { supply: '2800' }));
@@ -86,7 +86,7 @@ it('dates a supply count at the save', async () => {
   );
 });
 
-it('refuses a new unit once a dose is logged', async () => {
+test('refuses a new unit once a dose is logged', async () => {
   const { database, clock } = await createTestDevice({
     ...RECORDS,
     dose_logs: [buildDoseLog(slot, '2027-01-09')],
@@ -104,7 +104,7 @@ describe('on a phone in Tokyo', () => {
     lastSlot: (await database.read(readPlan)).slots.at(-1).timezone,
   });
 
-  it.each([
+  test.each([
     ['Asia/Tokyo', 'no other', {}],
     ['Europe/London', 'another', RECORDS],
   ])('schedules in %s when there is %s schedule', async (expected, _name, records) => {
@@ -119,7 +119,7 @@ describe('on a phone in Tokyo', () => {
     expect(await readZones(database)).toEqual({ profile: expected, lastSlot: expected });
   });
 
-  it('switches the profile with the schedule', async () => {
+  test('switches the profile with the schedule', async () => {
     const { database, clock } = await createTestDevice(RECORDS, { timezone: 'Asia/Tokyo' });
 
     await switchToPhoneTimezone(database, clock);

@@ -13,7 +13,7 @@ const rejectRecord = async (table, record, errors = {}) => {
   return (await device.database.read(readFailedRecords))[0];
 };
 
-it('names a rejected event and its edit screen', async () => {
+test('names a rejected event and its edit screen', async () => {
   const event = buildEvent({ seizureType: 'tonic_clonic' });
 
   expect(await rejectRecord('events', event)).toMatchObject({
@@ -23,7 +23,7 @@ it('names a rejected event and its edit screen', async () => {
   });
 });
 
-it('names a rejected dose by its medication', async () => {
+test('names a rejected dose by its medication', async () => {
   expect(await rejectRecord('dose_logs', buildDoseLog(slots[0], '2027-01-09'))).toMatchObject({
     title: 'Dose',
     detail: 'Lamotrigine · 9 Jan 2027',
@@ -31,7 +31,7 @@ it('names a rejected dose by its medication', async () => {
   });
 });
 
-it.each([
+test.each([
   [{ notes: ['Too long.'] }, 'Notes: Too long.'],
   [{ 'triggers.0': ['Too long.'], 'triggers.1': ['Too long.'] }, 'Triggers: Too long.'],
   [{ startedAt: ['The start is in the future.'] }, 'The start is in the future.'],

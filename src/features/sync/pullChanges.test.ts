@@ -44,7 +44,7 @@ const readDeviceSetting = (device, setting) =>
   device.database.read(reader => readSetting(reader, setting));
 
 describe('a restore', () => {
-  it('copies every page and then ends', async () => {
+  test('copies every page and then ends', async () => {
     const { device, logs, readStatuses } = await startRestore();
 
     await device.syncNow();
@@ -53,7 +53,7 @@ describe('a restore', () => {
     expect(await readDeviceSetting(device, IS_RESTORING)).toBe(false);
   });
 
-  it('tells subscribers about a table once', async () => {
+  test('tells subscribers about a table once', async () => {
     const { device } = await startRestore();
     const listener = jest.fn();
     device.database.onChange(listener);
@@ -63,7 +63,7 @@ describe('a restore', () => {
     expect(listener.mock.calls.filter(([tables]) => tables.has('dose_logs'))).toHaveLength(1);
   });
 
-  it.each([4, 5, 6, 7, 8, 9])('shows no missed dose when request %i fails', async number => {
+  test.each([4, 5, 6, 7, 8, 9])('shows no missed dose when request %i fails', async number => {
     const { device, readStatuses, dropRequest } = await startRestore();
     dropRequest(number);
 
@@ -73,7 +73,7 @@ describe('a restore', () => {
     expect(await readDeviceSetting(device, IS_RESTORING)).toBe(true);
   });
 
-  it('resumes after the last stored page', async () => {
+  test('resumes after the last stored page', async () => {
     const { device, dropRequest } = await startRestore();
     dropRequest(6);
     await expect(device.syncNow()).rejects.toThrow('/sync/dose_logs');
@@ -85,7 +85,7 @@ describe('a restore', () => {
     expect(device.listRequests().filter(request => request.endsWith('dose_logs'))).toHaveLength(1);
   });
 
-  it('fetches a page again when its write failed', async () => {
+  test('fetches a page again when its write failed', async () => {
     const { device, logs, readStatuses } = await startRestore();
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     device.services.sqlDriver.failStatements(/INTO "dose_logs"/);
@@ -98,7 +98,7 @@ describe('a restore', () => {
   });
 });
 
-it('learns in one request that nothing has changed', async () => {
+test('learns in one request that nothing has changed', async () => {
   const { first } = await shareOneEvent();
   first.adapter.mockClear();
 
@@ -107,7 +107,7 @@ it('learns in one request that nothing has changed', async () => {
   expect(first.listRequests()).toEqual(['get /sync']);
 });
 
-it('takes the server’s record on a tie', async () => {
+test('takes the server’s record on a tie', async () => {
   const { event, first, second } = await shareOneEvent();
   await first.save('events', { ...event, notes: 'First' });
   await second.save('events', { ...event, notes: 'Second' });
@@ -118,7 +118,7 @@ it('takes the server’s record on a tie', async () => {
   expect(await second.read('events', event.id)).toMatchObject({ notes: 'First' });
 });
 
-it('keeps an edit from a phone whose clock is behind', async () => {
+test('keeps an edit from a phone whose clock is behind', async () => {
   const { event, first, second } = await shareOneEvent();
   second.services.clock.advanceTime(-24 * HOUR_MS);
   await second.save('events', { ...event, notes: 'Edited' });
@@ -129,7 +129,7 @@ it('keeps an edit from a phone whose clock is behind', async () => {
   expect(await first.read('events', event.id)).toMatchObject({ notes: 'Edited' });
 });
 
-it('removes a record that another phone deleted', async () => {
+test('removes a record that another phone deleted', async () => {
   const { event, first, second } = await shareOneEvent();
   await first.remove('events', event.id);
   await first.syncNow();
@@ -139,7 +139,7 @@ it('removes a record that another phone deleted', async () => {
   expect(await second.read('events', event.id)).toBeNull();
 });
 
-it('pulls even when the server fails on a push', async () => {
+test('pulls even when the server fails on a push', async () => {
   const { server, first, second } = await shareOneEvent();
   const checkIn = buildCheckIn('2027-01-10');
   await first.save('check_ins', checkIn);
@@ -155,7 +155,7 @@ it('pulls even when the server fails on a push', async () => {
   expect(await second.read('check_ins', checkIn.id)).not.toBeNull();
 });
 
-it('records the time of the last sync and the clock’s offset from the server', async () => {
+test('records the time of the last sync and the clock’s offset from the server', async () => {
   const { first } = await shareOneEvent();
   first.services.clock.advanceTime(2 * HOUR_MS);
 
@@ -165,7 +165,7 @@ it('records the time of the last sync and the clock’s offset from the server',
   expect(first.activity.getValue().clockOffsetMs).toBe(2 * HOUR_MS);
 });
 
-it('notices that the other device has signed out', async () => {
+test('notices that the other device has signed out', async () => {
   const { server, first, second } = await shareOneEvent();
   const hadOtherDevice = await readDeviceSetting(first, HAS_OTHER_DEVICE);
   server.state.sessions.delete(second.token);
@@ -175,7 +175,7 @@ it('notices that the other device has signed out', async () => {
   expect([hadOtherDevice, await readDeviceSetting(first, HAS_OTHER_DEVICE)]).toEqual([true, false]);
 });
 
-it('resolves a background sync that fails', async () => {
+test('resolves a background sync that fails', async () => {
   const { serverMode, first } = await shareOneEvent();
   serverMode.setValue('failing');
 

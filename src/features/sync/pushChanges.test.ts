@@ -19,7 +19,7 @@ const saveOneEvent = async () => {
 const listPushedBodies = device =>
   device.adapter.mock.calls.map(([config]) => config.data).filter(Boolean);
 
-it('sends a saved record and clears its pending mark', async () => {
+test('sends a saved record and clears its pending mark', async () => {
   const { device, event, getServerRecord } = await saveOneEvent();
 
   await device.syncNow();
@@ -28,7 +28,7 @@ it('sends a saved record and clears its pending mark', async () => {
   expect(await device.readCounts()).toEqual(NOTHING_PENDING);
 });
 
-it('sends a deletion as a tombstone without the record’s fields', async () => {
+test('sends a deletion as a tombstone without the record’s fields', async () => {
   const { device, event, getServerRecord } = await saveOneEvent();
   await device.remove('events', event.id);
 
@@ -41,7 +41,7 @@ it('sends a deletion as a tombstone without the record’s fields', async () => 
   });
 });
 
-it('sends parents before their children', async () => {
+test('sends parents before their children', async () => {
   const device = await createTestAccount().signInDevice();
   const { medications, slots } = buildPlan({});
   await device.save('dose_logs', buildDoseLog(slots[0], '2027-01-10'));
@@ -57,7 +57,7 @@ it('sends parents before their children', async () => {
   ]);
 });
 
-it('also sends an edit that was made while the record was in flight', async () => {
+test('also sends an edit that was made while the record was in flight', async () => {
   const { server, device, event, getServerRecord } = await saveOneEvent();
   device.adapter.mockImplementationOnce(async config => {
     await device.save('events', { ...event, notes: 'Edited' });
@@ -69,7 +69,7 @@ it('also sends an edit that was made while the record was in flight', async () =
   expect(getServerRecord('events', event.id)).toMatchObject({ notes: 'Edited' });
 });
 
-it.each(['timing out', 'failing'])('keeps a change queued when the server is %s', async mode => {
+test.each(['timing out', 'failing'])('keeps a change queued when the server is %s', async mode => {
   const { serverMode, device } = await saveOneEvent();
   device.services.httpClient.defaults.timeout = 1;
   serverMode.setValue(mode);
@@ -79,7 +79,7 @@ it.each(['timing out', 'failing'])('keeps a change queued when the server is %s'
   expect(await device.readCounts()).toEqual({ pendingCount: 1, failedCount: 0 });
 });
 
-it('stores a record once when its acknowledgement was lost', async () => {
+test('stores a record once when its acknowledgement was lost', async () => {
   const { server, account, device } = await saveOneEvent();
   device.adapter.mockImplementationOnce(async config => {
     await server.adapter(config);
@@ -93,7 +93,7 @@ it('stores a record once when its acknowledgement was lost', async () => {
   expect(await device.readCounts()).toEqual(NOTHING_PENDING);
 });
 
-it('sends at most 500 records in a request', async () => {
+test('sends at most 500 records in a request', async () => {
   const device = await createTestAccount().signInDevice();
   await device.save('events', ...Array.from({ length: 501 }, () => buildEvent()));
 
@@ -102,7 +102,7 @@ it('sends at most 500 records in a request', async () => {
   expect(listPushedBodies(device).map(body => JSON.parse(body).records.length)).toEqual([500, 1]);
 });
 
-it('keeps a request of the largest records under 8 MB', async () => {
+test('keeps a request of the largest records under 8 MB', async () => {
   const { account, signInDevice } = createTestAccount();
   const device = await signInDevice();
   const tags = Array(30).fill('🌊'.repeat(40));
@@ -124,20 +124,20 @@ describe('a rejected record', () => {
     return context;
   };
 
-  it('is marked failed and stays on the phone', async () => {
+  test('is marked failed and stays on the phone', async () => {
     const { device, event } = await rejectOneEvent();
 
     expect(await device.readCounts()).toEqual({ pendingCount: 0, failedCount: 1 });
     expect(await device.read('events', event.id)).not.toBeNull();
   });
 
-  it('makes syncNow reject', async () => {
+  test('makes syncNow reject', async () => {
     const { device } = await rejectOneEvent();
 
     await expect(device.syncNow()).rejects.toThrow(RejectedRecordsError);
   });
 
-  it.each([
+  test.each([
     ['it is edited', ({ device, event }) => device.save('events', event)],
     ['the user tries again', ({ device }) => requeueFailedChanges(device.database)],
   ])('is sent again when %s', async (_name, requeue) => {
@@ -150,7 +150,7 @@ describe('a rejected record', () => {
     expect(context.getServerRecord('events', context.event.id)).toBeDefined();
   });
 
-  it('blocks no other when the server refuses its whole batch', async () => {
+  test('blocks no other when the server refuses its whole batch', async () => {
     const { server, account, device, event } = await saveOneEvent();
     await device.save('events', buildEvent(), buildEvent(), buildEvent());
     const refusal = Object.assign(new AxiosError(), { response: { status: 400, headers: {} } });

@@ -6,6 +6,6 @@ const SEEDS = Array.from({ length: 20 }, (_, index) => index + 1);
 // Each simulated restart logs the failed commit.
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
 
-it.each(SEEDS)('three devices converge and lose nothing under faults, seed %i', async seed => {
+test.each(SEEDS)('three devices converge and lose nothing under faults, seed %i', async seed => {
   await expect(runSimulation(createStandInTarget(), seed)).resolves.toBeUndefined();
 });

@@ -35,13 +35,13 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-it('syncs at launch', async () => {
+test('syncs at launch', async () => {
   const { launchRequests } = await startDevice();
 
   expect(launchRequests[0]).toBe('get /sync');
 });
 
-it('sends a local change', async () => {
+test('sends a local change', async () => {
   const { account, device } = await startDevice();
 
   await device.save('events', buildEvent());
@@ -50,7 +50,7 @@ it('sends a local change', async () => {
   expect(account.tables.events.size).toBe(1);
 });
 
-it('syncs on a clock tick, which also marks a resume', async () => {
+test('syncs on a clock tick, which also marks a resume', async () => {
   const { device } = await startDevice();
 
   device.services.clock.tick();
@@ -59,7 +59,7 @@ it('syncs on a clock tick, which also marks a resume', async () => {
   expect(device.listRequests()).toEqual(['get /sync']);
 });
 
-it('pulls on a live update', async () => {
+test('pulls on a live update', async () => {
   const { device, signInDevice } = await startDevice();
   const [otherDevice, event] = [await signInDevice(), buildEvent()];
   await otherDevice.save('events', event);
@@ -70,7 +70,7 @@ it('pulls on a live update', async () => {
   expect(await device.read('events', event.id)).not.toBeNull();
 });
 
-it('sends what was saved offline as soon as the connection returns', async () => {
+test('sends what was saved offline as soon as the connection returns', async () => {
   const { account, device } = await startDevice();
   device.services.networkMonitor.setOnline(false);
   await device.save('events', buildEvent());
@@ -83,7 +83,7 @@ it('sends what was saved offline as soon as the connection returns', async () =>
   expect([offlineCount, account.tables.events.size]).toEqual([0, 1]);
 });
 
-it('stops reporting a failure as soon as the connection returns', async () => {
+test('stops reporting a failure as soon as the connection returns', async () => {
   const { device } = await startDevice();
   device.services.networkMonitor.setOnline(false);
   await runPendingWork();
@@ -93,7 +93,7 @@ it('stops reporting a failure as soon as the connection returns', async () => {
   expect(device.activity.getValue().failure).toBeNull();
 });
 
-it('doubles the delay after each failure, up to a minute', async () => {
+test('doubles the delay after each failure, up to a minute', async () => {
   const { device } = await startDevice();
   jest.spyOn(Math, 'random').mockReturnValue(0);
 
@@ -103,7 +103,7 @@ it('doubles the delay after each failure, up to a minute', async () => {
   expect(requestTimes.map(time => time / SECOND_MS)).toEqual([0, 2, 6, 14, 30, 62, 122, 182]);
 });
 
-it('waits for Retry-After even when there is a new change', async () => {
+test('waits for Retry-After even when there is a new change', async () => {
   const { device } = await startDevice();
   const requestTimes = failRequests(device, { status: 429, headers: { 'retry-after': '90' } });
   await runPendingWork();
@@ -114,7 +114,7 @@ it('waits for Retry-After even when there is a new change', async () => {
   expect(requestTimes).toEqual([0, 90 * SECOND_MS]);
 });
 
-it('does not resend a rejected record by itself', async () => {
+test('does not resend a rejected record by itself', async () => {
   const { server, device } = await startDevice();
   const event = buildEvent();
   server.state.rejections.set(event.id, {});
@@ -125,7 +125,7 @@ it('does not resend a rejected record by itself', async () => {
   expect(device.listRequests()).toEqual(['post /sync/events', 'get /sync']);
 });
 
-it('sends nothing once stopped', async () => {
+test('sends nothing once stopped', async () => {
   const { device, stopSync } = await startDevice();
   const requestTimes = failRequests(device, { status: 503, headers: {} });
   await runPendingWork();

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../domain/dates';
 import { getSyncCondition, needsClockNotice } from './syncCondition';
 
-it.each([
+test.each([
   [{}, 'upToDate'],
   [{ pendingCount: 1 }, 'syncing'],
   [{ lastSyncTime: null }, 'restoring'],
@@ -13,7 +13,7 @@ it.each([
   expect(getSyncCondition({ ...idleFacts, ...facts })).toBe(expected);
 });
 
-it.each([
+test.each([
   [1, 0, false],
   [1.01, 0, true],
   [-1.01, 0, true],

@@ -8,17 +8,17 @@ const sample = {
 };
 
 describe('buildCdaDocument', () => {
-  it('records the start and end of a timed seizure', () => {
+  test('records the start and end of a timed seizure', () => {
     expect(buildCdaDocument(sample)).toContain(
       '<low value="20270310130000+0000"/><high value="20270310130142+0000"/>',
     );
   });
 
-  it('omits the end when the duration is unknown', () => {
+  test('omits the end when the duration is unknown', () => {
     expect(buildCdaDocument({ ...sample, durationSec: null })).not.toContain('<high');
   });
 
-  it('escapes markup and replaces control characters in the description', () => {
+  test('escapes markup and replaces control characters in the description', () => {
     const document = buildCdaDocument({ ...sample, description: '<b>\u0000&' });
 
     expect(document).toContain('<text>&#60;b&#62; &#38;</text>');
@@ -26,7 +26,7 @@ describe('buildCdaDocument', () => {
 });
 
 describe('buildFhirCondition', () => {
-  it('records a timed seizure under the event id', () => {
+  test('records a timed seizure under the event id', () => {
     expect(JSON.parse(buildFhirCondition(sample))).toMatchObject({
       id: sample.eventId,
       code: { coding: [{ system: 'http://snomed.info/sct', code: '91175000' }] },
@@ -36,11 +36,11 @@ describe('buildFhirCondition', () => {
     });
   });
 
-  it('omits the end when the duration is unknown', () => {
+  test('omits the end when the duration is unknown', () => {
     expect(buildFhirCondition({ ...sample, durationSec: null })).not.toContain('abatement');
   });
 
-  it('omits an empty description', () => {
+  test('omits an empty description', () => {
     expect(buildFhirCondition({ ...sample, description: '' })).not.toContain('"note"');
   });
 });

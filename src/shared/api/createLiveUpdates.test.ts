@@ -16,7 +16,7 @@ const failConnection = ({ isActive }) => {
   return { socket, disconnect };
 };
 
-it.each([
+test.each([
   ['connects again after the server refused', false, 1],
   ['leaves reconnection after a network error to Socket.IO', true, 0],
 ])('%s', (_name, isActive, expectedCount) => {
@@ -27,7 +27,7 @@ it.each([
   expect(socket.connect).toHaveBeenCalledTimes(expectedCount);
 });
 
-it('stays disconnected once unsubscribed', () => {
+test('stays disconnected once unsubscribed', () => {
   const { socket, disconnect } = failConnection({ isActive: false });
 
   disconnect();

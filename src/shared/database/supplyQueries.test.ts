@@ -20,7 +20,7 @@ const readSupply = async records => {
   return listSupplies(supplyRecords, clock.getTime(), TODAY)[0];
 };
 
-it('subtracts only the doses taken since the count', async () => {
+test('subtracts only the doses taken since the count', async () => {
   const dose_logs = [
     buildDoseLog(slot, '2027-01-07'),
     buildDoseLog(slot, '2027-01-08'),
@@ -30,19 +30,19 @@ it('subtracts only the doses taken since the count', async () => {
   expect(await readSupply({ dose_logs })).toMatchObject({ remainingAmount: 900, daysLeft: 9 });
 });
 
-it('counts a dose that two phones marked once', async () => {
+test('counts a dose that two phones marked once', async () => {
   const dose_logs = [buildDoseLog(slot, '2027-01-09'), buildDoseLog(slot, '2027-01-09')];
 
   expect((await readSupply({ dose_logs })).remainingAmount).toBe(900);
 });
 
-it('counts each unscheduled dose of one day', async () => {
+test('counts each unscheduled dose of one day', async () => {
   const dose_logs = [1, 2].map(() => buildDoseLog(slot, '2027-01-09', { seriesId: null }));
 
   expect((await readSupply({ dose_logs })).remainingAmount).toBe(800);
 });
 
-it('follows a planned step to the run-out date', async () => {
+test('follows a planned step to the run-out date', async () => {
   const step = buildSlot(medication, {
     seriesId: slot.seriesId,
     startDate: '2027-01-12',
@@ -52,7 +52,7 @@ it('follows a planned step to the run-out date', async () => {
   expect((await readSupply({ schedule_slots: [slot, step] })).runOutDate).toBe('2027-01-14');
 });
 
-it('covers fractional doses exactly', async () => {
+test('covers fractional doses exactly', async () => {
   const supply = await readSupply({
     medications: [{ ...medication, supplyAmount: 0.3 }],
     schedule_slots: [{ ...slot, doseAmount: 0.1 }],

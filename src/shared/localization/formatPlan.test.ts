@@ -7,7 +7,7 @@ const buildRegimen = (amounts, fields = {}) =>
     buildSlot(medication, { doseAmount, timeOfDay: ['08:00', '20:00', '23:00'][index], ...fields }),
   );
 
-it.each([
+test.each([
   [[500, 750], {}, '500 mg at 08:00 · 750 mg at 20:00'],
   [[100, 100], {}, '100 mg at 08:00 and 20:00'],
   [[25], { intervalDays: 2 }, '25 mg at 08:00, every other day'],
@@ -16,7 +16,7 @@ it.each([
   expect(formatRegimen(buildRegimen(amounts, fields), medication)).toBe(expected);
 });
 
-it.each([
+test.each([
   [[100], {}, '100 mg once a day'],
   [[100, 100], {}, '100 mg twice a day'],
   [[50, 50, 50], {}, '50 mg 3 times a day'],
@@ -26,13 +26,13 @@ it.each([
   expect(formatDosage(buildRegimen(amounts, fields), medication)).toBe(expected);
 });
 
-it('does not call an every-other-day total a daily one', () => {
+test('does not call an every-other-day total a daily one', () => {
   const regimen = buildRegimen([25, 25], { intervalDays: 2 });
 
   expect(formatDailyAmount(regimen, medication)).toBe('50 mg, every other day');
 });
 
-it.each([
+test.each([
   ['change', [75, 75], [100, 100], 'Lamotrigine to 200 mg a day'],
   ['change', [200], [100, 100], 'Lamotrigine to 100 mg twice a day'],
   ['stop', [200], [], 'Lamotrigine stopped'],
