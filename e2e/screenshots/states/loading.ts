@@ -18,7 +18,6 @@ const createLoadingState = (
 });
 
 export const STATES: ScreenState[] = [
-  createLoadingState('medications', page => openTab(page, 'Medications')),
   createLoadingState('insights', page => openTab(page, 'Insights')),
   createLoadingState('learn', page => openTab(page, 'Learn')),
   createLoadingState('history', page => pressButton(page, /history/i)),
