@@ -72,7 +72,7 @@ def get_current_user_id() -> UUID:
 
 def load_session(claims: dict[str, Any]) -> DeviceSession:
     session = db.session.get(DeviceSession, UUID(claims["sid"]))
-    if session is None and db.session.get(DeletionMarker, hash_secret(claims["sub"])):
+    if session is None and is_account_deleted(claims["sub"]):
         raise create_account_deleted_error()
     now = get_current_time()
     if session is None or now - session.last_used_at >= IDLE_TIMEOUT:
@@ -80,6 +80,10 @@ def load_session(claims: dict[str, Any]) -> DeviceSession:
     if now - session.last_used_at >= LAST_USED_RESOLUTION:
         update_session(session.id, last_used_at=now)
     return session
+
+
+def is_account_deleted(user_id: str) -> bool:
+    return db.session.get(DeletionMarker, hash_secret(user_id)) is not None
 
 
 def update_session(session_id: UUID, **values: object) -> None:
